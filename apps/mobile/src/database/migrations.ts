@@ -1,0 +1,32 @@
+import type { LocalDatabase } from '../platform/database-provider';
+
+/** Entry N upgrades format version N to N + 1. A released entry is never edited. */
+const MIGRATIONS: string[][] = [
+  [
+    `CREATE TABLE circle_cache (
+      user_id TEXT PRIMARY KEY,
+      is_mutual INTEGER NOT NULL,
+      session_id TEXT,
+      awake_since TEXT,
+      awake_until TEXT
+    )`,
+    `CREATE TABLE pending_action (
+      sequence_number INTEGER PRIMARY KEY AUTOINCREMENT,
+      kind TEXT NOT NULL CHECK (kind IN ('start', 'end')),
+      session_id TEXT NOT NULL,
+      duration_minutes INTEGER,
+      created_at TEXT NOT NULL
+    )`,
+    `CREATE TABLE stored_value (key TEXT PRIMARY KEY, json TEXT NOT NULL)`,
+  ],
+];
+
+/** Upgrades `database` to the current format version, which SQLite keeps in `user_version`. */
+export async function migrateDatabase(database: LocalDatabase): Promise<void> {
+  const [row] = await database.queryRows<{ user_version: number }>('PRAGMA user_version');
+  const statements = MIGRATIONS.slice(row?.user_version).flat();
+  if (statements.length > 0) {
+    statements.push(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    await database.runTransaction(statements.map((sql) => ({ sql })));
+  }
+}
