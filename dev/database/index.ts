@@ -1,0 +1,3 @@
+export { getDatabaseUrl } from './database-url';
+export { ensureDatabase } from './ensure-database';
+export { createThrowawayDatabase } from './throwaway-database';
