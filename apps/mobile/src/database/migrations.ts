@@ -18,6 +18,26 @@ const MIGRATIONS: string[][] = [
       created_at TEXT NOT NULL
     )`,
     `CREATE TABLE stored_value (key TEXT PRIMARY KEY, json TEXT NOT NULL)`,
+    `CREATE TABLE number_cache (
+      saved_number TEXT PRIMARY KEY,
+      dial_number TEXT NOT NULL,
+      phone_hash TEXT NOT NULL,
+      matched_at_ms INTEGER
+    )`,
+    `CREATE INDEX number_cache_phone_hash ON number_cache (phone_hash)`,
+    `CREATE TABLE contact_cache (
+      phone_hash TEXT PRIMARY KEY,
+      matched_user_id TEXT NOT NULL,
+      display_name TEXT NOT NULL,
+      dial_number TEXT NOT NULL,
+      is_in_address_book INTEGER NOT NULL,
+      source_contacts_json TEXT NOT NULL
+    )`,
+    `CREATE TABLE invite (
+      person_id TEXT NOT NULL,
+      phone_hash TEXT NOT NULL,
+      PRIMARY KEY (person_id, phone_hash)
+    )`,
   ],
 ];
 
