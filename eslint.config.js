@@ -4,8 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
-const APP_SOURCE = './apps/mobile/src';
-const APP_BASE_LAYERS = ['api', 'database', 'errors', 'platform', 'state', 'ui'];
+const listAppLayers = (...names) => names.map((name) => `./apps/mobile/src/${name}`);
 
 /** Files under `target` may not import files under `from`. */
 const IMPORT_BOUNDARIES = [
@@ -13,10 +12,11 @@ const IMPORT_BOUNDARIES = [
   { target: ['./packages', './apps'], from: ['./dev', './test', './bench'] },
   { target: './apps/mobile', from: './apps/server' },
   { target: './apps/server', from: './apps/mobile' },
-  { target: `${APP_SOURCE}/features`, from: `${APP_SOURCE}/navigation` },
+  { target: listAppLayers('navigation'), from: listAppLayers('runtime') },
+  { target: listAppLayers('features'), from: listAppLayers('navigation', 'runtime') },
   {
-    target: APP_BASE_LAYERS.map((layer) => `${APP_SOURCE}/${layer}`),
-    from: [`${APP_SOURCE}/features`, `${APP_SOURCE}/navigation`],
+    target: listAppLayers('api', 'database', 'errors', 'platform', 'state', 'ui'),
+    from: listAppLayers('features', 'navigation', 'runtime'),
   },
 ];
 
@@ -45,6 +45,12 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // React Navigation takes the route types through an interface in a global namespace.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
       '@typescript-eslint/switch-exhaustiveness-check': [
         'error',

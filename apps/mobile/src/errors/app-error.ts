@@ -20,3 +20,17 @@ export class AppError extends Error {
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof AppError ? error.errorCode : 'unexpected_error';
 }
+
+const TRANSIENT_ERROR_CODES: ErrorCode[] = [
+  'network_unreachable',
+  'network_timeout',
+  'invalid_response',
+  'service_unavailable',
+  'internal_error',
+  'rate_limited',
+];
+
+/** Returns whether the operation that raised `error` may succeed if it is repeated unchanged. */
+export function isTransientError(error: unknown): boolean {
+  return TRANSIENT_ERROR_CODES.includes(getErrorCode(error));
+}

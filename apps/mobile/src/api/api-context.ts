@@ -1,0 +1,4 @@
+import { createRequiredContext } from '../state/required-context';
+import type { ApiClient } from './api-client';
+
+export const [ApiContext, useApi] = createRequiredContext<ApiClient>('Api');

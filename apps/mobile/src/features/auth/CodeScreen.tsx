@@ -1,0 +1,77 @@
+import { formatPhoneNumber, LIMITS, type Region } from '@awake-now/protocol';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { getErrorCode, isTransientError } from '../../errors/app-error';
+import { Button } from '../../ui/Button';
+import { Heading } from '../../ui/Heading';
+import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/theme';
+import { CodeField } from './CodeField';
+import { CodeStatus } from './CodeStatus';
+import { useCodeVerification } from './use-code-verification';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+export function CodeScreen({
+  route,
+}: StaticScreenProps<{ phoneNumber: string; region: Region }>): ReactElement {
+  const { phoneNumber, region } = route.params;
+  const navigation = useNavigation();
+  const verification = useCodeVerification(phoneNumber, region);
+  const isLockedOut = verification.lockoutSeconds > 0;
+  const formattedNumber = formatPhoneNumber(phoneNumber).replaceAll(' ', NO_BREAK_SPACE);
+
+  function openHelp(): void {
+    Keyboard.dismiss();
+    navigation.navigate('CodeHelp');
+  }
+
+  return (
+    <Screen>
+      <Heading
+        size="large"
+        title="Enter your code"
+        description={`Look for 6 digits in your texts, or the email set up for ${formattedNumber}. They work for ${LIMITS.codeLifetimeMinutes} minutes.`}
+      />
+      <View style={styles.group}>
+        <CodeField
+          code={verification.code}
+          isInvalid={getErrorCode(verification.verifyError) === 'code_invalid'}
+          isDisabled={isLockedOut}
+          onChangeText={verification.changeCode}
+        />
+        <View style={styles.status}>
+          <CodeStatus verification={verification} />
+        </View>
+        {(verification.isSlow || isTransientError(verification.verifyError)) && (
+          <Button label="Try again" onPress={verification.retryVerification} />
+        )}
+        <Button
+          variant="secondary"
+          label="Send a new code"
+          busyLabel="Sending"
+          isBusy={verification.isResending}
+          isDisabled={isLockedOut}
+          onPress={verification.resendCode}
+        />
+        <View style={styles.links}>
+          <Button variant="plain" size="small" label="No code?" onPress={openHelp} />
+          <Button
+            variant="plain"
+            size="small"
+            label="Change number"
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.md },
+  status: { minHeight: spacing.xxl },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});

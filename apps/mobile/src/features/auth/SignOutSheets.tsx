@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+
+import { useApi } from '../../api/api-context';
+import type { ButtonProps } from '../../ui/Button';
+import { Confirmation } from '../../ui/Confirmation';
+import { ErrorMessage } from '../../ui/Message';
+import { Sheet } from '../../ui/Sheet';
+import type { SignOutReason } from './auth-service';
+import { useSignOutRequest } from './use-sign-out-request';
+
+export function SignOutSheet(): ReactElement {
+  const api = useApi();
+  return (
+    <SignOutConfirmation
+      reason="signedOut"
+      sendRequest={api.signOut}
+      title="Sign out?"
+      description="Your circle will be here when you sign in again. If you’re up, that ends now."
+      confirmButton={{ label: 'Sign out', busyLabel: 'Signing out' }}
+      cancelLabel="Stay signed in"
+    />
+  );
+}
+
+export function DeleteAccountSheet(): ReactElement {
+  const api = useApi();
+  return (
+    <SignOutConfirmation
+      reason="accountDeleted"
+      sendRequest={api.deleteAccount}
+      title="Delete your account?"
+      description="Your circle, blocks, settings and reports are erased from our server and this phone. This can’t be undone. Your address book isn’t touched."
+      confirmButton={{
+        variant: 'danger',
+        glyph: Trash,
+        label: 'Delete everything',
+        busyLabel: 'Deleting',
+      }}
+      cancelLabel="Keep my account"
+    />
+  );
+}
+
+interface SignOutConfirmationProps {
+  reason: SignOutReason;
+  sendRequest: () => Promise<void>;
+  title: string;
+  description: string;
+  confirmButton: Omit<ButtonProps, 'onPress'>;
+  cancelLabel: string;
+}
+
+function SignOutConfirmation({
+  reason,
+  sendRequest,
+  confirmButton,
+  ...texts
+}: SignOutConfirmationProps): ReactElement {
+  const navigation = useNavigation();
+  const request = useSignOutRequest(reason, sendRequest);
+  return (
+    <Sheet>
+      <Confirmation
+        {...texts}
+        confirmButton={{ ...confirmButton, isBusy: request.isPending, onPress: request.mutate }}
+        onCancel={() => navigation.goBack()}
+      >
+        <ErrorMessage error={request.error} />
+      </Confirmation>
+    </Sheet>
+  );
+}

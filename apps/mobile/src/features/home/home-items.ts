@@ -1,0 +1,103 @@
+import type { ConnectionStatus } from '../circle/circle-service';
+import { groupMembers, type NamedMember } from '../circle/named-members';
+import type { MatchedContact } from '../contacts/contact-directory';
+
+export type HomeNoticeName =
+  | 'offline'
+  | 'staleNotification'
+  | 'contactsRevoked'
+  | 'notificationsOff'
+  | 'doNotDisturbOffer'
+  | 'nobodyAwake'
+  | 'loading'
+  | 'notLoaded'
+  | 'emptyCircle';
+
+export type HomeItem = { key: string } & (
+  | { type: 'notice'; name: HomeNoticeName }
+  | { type: 'title'; title: string; isHighlighted: boolean }
+  | { type: 'joinedInvitee'; contact: MatchedContact }
+  | { type: 'awakeMember'; member: NamedMember; isFromNotification: boolean }
+  | { type: 'member'; member: NamedMember; index: number; rowCount: number }
+);
+
+export interface HomeState {
+  /** Null until the circle has been read once. */
+  members: NamedMember[] | null;
+  joinedInvitees: readonly MatchedContact[];
+  connectionStatus: ConnectionStatus;
+  openedSessionId: string | null;
+  hasContactsAccess: boolean;
+  isNotificationPermissionMissing: boolean;
+  hasSeenDoNotDisturbGuide: boolean;
+}
+
+/** Lists what Home shows below the main button. Friends who are up precede every large notice. */
+export function buildHomeItems(state: HomeState): HomeItem[] {
+  const { members, connectionStatus, openedSessionId } = state;
+  const isOffline = connectionStatus === 'offline';
+  if (members === null) {
+    return buildNotices({ offline: isOffline, notLoaded: isOffline, loading: !isOffline });
+  }
+  const { awake, notAwake, waiting } = groupMembers(members);
+  const hasMutualMember = members.length > waiting.length;
+  const isOpenedSessionActive = awake.some(({ session }) => session?.id === openedSessionId);
+  // The cache may predate the session, so only a live circle shows that it is over.
+  const isNotificationStale =
+    openedSessionId !== null && !isOpenedSessionActive && connectionStatus === 'live';
+
+  return [
+    ...buildNotices({ offline: isOffline, staleNotification: isNotificationStale }),
+    ...buildAwakeSection(awake, openedSessionId),
+    ...buildJoinedInvitees(state.joinedInvitees, members),
+    ...buildNotices({
+      contactsRevoked: !state.hasContactsAccess && members.length > 0,
+      notificationsOff: state.isNotificationPermissionMissing,
+      doNotDisturbOffer: hasMutualMember && !state.hasSeenDoNotDisturbGuide,
+      emptyCircle: members.length === 0,
+    }),
+    ...buildMemberSection('Your circle', notAwake),
+    ...buildMemberSection('Waiting for them to add you', waiting),
+    ...buildNotices({ nobodyAwake: hasMutualMember && awake.length === 0 && !isOffline }),
+  ];
+}
+
+function buildNotices(visibility: Partial<Record<HomeNoticeName, boolean>>): HomeItem[] {
+  return (Object.keys(visibility) as HomeNoticeName[])
+    .filter((name) => visibility[name])
+    .map((name) => ({ type: 'notice', key: name, name }));
+}
+
+function buildAwakeSection(members: NamedMember[], openedSessionId: string | null): HomeItem[] {
+  const rows = members.map<HomeItem>((member) => ({
+    type: 'awakeMember',
+    key: `awake:${member.userId}`,
+    member,
+    isFromNotification: member.session?.id === openedSessionId,
+  }));
+  return prependTitle('Up now', rows, true);
+}
+
+function buildMemberSection(title: string, members: NamedMember[]): HomeItem[] {
+  const rows = members.map<HomeItem>((member, index) => ({
+    type: 'member',
+    key: member.userId,
+    member,
+    index,
+    rowCount: members.length,
+  }));
+  return prependTitle(title, rows, false);
+}
+
+function prependTitle(title: string, rows: HomeItem[], isHighlighted: boolean): HomeItem[] {
+  return rows.length > 0 ? [{ type: 'title', key: title, title, isHighlighted }, ...rows] : [];
+}
+
+function buildJoinedInvitees(
+  contacts: readonly MatchedContact[],
+  members: NamedMember[],
+): HomeItem[] {
+  return contacts
+    .filter(({ userId }) => !members.some((member) => member.userId === userId))
+    .map((contact) => ({ type: 'joinedInvitee', key: `invitee:${contact.userId}`, contact }));
+}

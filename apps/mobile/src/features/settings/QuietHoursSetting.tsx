@@ -1,0 +1,44 @@
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '../../errors/error-messages';
+import { Button } from '../../ui/Button';
+import { Message } from '../../ui/Message';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { spacing } from '../../ui/theme';
+import { QuietHoursTimes } from './QuietHoursTimes';
+import { useQuietHours } from './use-quiet-hours';
+
+export function QuietHoursSetting(): ReactElement {
+  const { quietHours, hasEqualTimes, saveError, changeQuietHours, retrySave } = useQuietHours();
+  return (
+    <>
+      <SwitchRow
+        glyph={MoonStar}
+        title="Quiet hours"
+        description="No notifications at all"
+        isOn={quietHours.isEnabled}
+        onChange={(isEnabled) => changeQuietHours({ isEnabled })}
+      />
+      {quietHours.isEnabled && (
+        <View style={styles.block}>
+          <QuietHoursTimes quietHours={quietHours} onChange={changeQuietHours} />
+          {hasEqualTimes && (
+            <Message tone="error" text="Not saved. Start and end need to be different." />
+          )}
+        </View>
+      )}
+      {saveError && (
+        <View style={styles.block}>
+          <Message tone="error" text={`Not saved. ${getErrorMessage(saveError)}`} />
+          <Button variant="secondary" size="small" label="Try again" onPress={retrySave} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: spacing.sm, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,8 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from './theme';
+
+/** Returns the padding that keeps content clear of the home indicator or navigation bar. */
+export function useBottomPadding(): number {
+  return Math.max(useSafeAreaInsets().bottom + spacing.sm, spacing.lg);
+}

@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+
+interface LayoutMode {
+  /** Art shrinks so that the main action shows without scrolling. */
+  isShort: boolean;
+  /** Decoration gives way to text. */
+  isNarrow: boolean;
+  /** Side-by-side content stacks. */
+  hasLargeText: boolean;
+}
+
+export function useLayoutMode(): LayoutMode {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    isShort: height < 700,
+    isNarrow: width / fontScale < 350,
+    hasLargeText: fontScale >= 1.35,
+  };
+}
