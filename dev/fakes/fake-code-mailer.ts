@@ -1,4 +1,4 @@
-import type { CodeMailer, CodeMessage } from '../../apps/server/src/features/auth/code-mailer';
+import type { CodeMailer, CodeMessage } from '@awake-now/server/src/features/auth/code-mailer';
 
 export interface FakeCodeMailer extends CodeMailer {
   sentMessages: CodeMessage[];

@@ -5,7 +5,7 @@ import type {
   PushChannels,
   PushMessage,
   PushResult,
-} from '../../apps/server/src/features/push/push-channel';
+} from '@awake-now/server/src/features/push/push-channel';
 
 export type RecordedPush = PushMessage & { platform: DevicePlatform };
 
@@ -21,14 +21,18 @@ export interface FakePushProvider {
   enqueueResults: (...results: PushResult[]) => void;
   /** Replaces the default responder, which accepts every push. A promise simulates latency. */
   setResponder: (responder: PushResponder) => void;
+  /** Clears the recorded pushes, the queued results and the responder. */
+  resetState: () => void;
 }
+
+const acceptPush: PushResponder = () => ({ status: 'sent' });
 
 /** Returns channels for both platforms that record each push instead of sending it. */
 export function createFakePushProvider(): FakePushProvider {
   const attemptedPushes: RecordedPush[] = [];
   const sentPushes: RecordedPush[] = [];
   const queuedResults: PushResult[] = [];
-  let getResult: PushResponder = () => ({ status: 'sent' });
+  let getResult = acceptPush;
 
   function createChannel(platform: DevicePlatform): PushChannel {
     return {
@@ -53,6 +57,12 @@ export function createFakePushProvider(): FakePushProvider {
     },
     setResponder: (responder) => {
       getResult = responder;
+    },
+    resetState: () => {
+      attemptedPushes.length = 0;
+      sentPushes.length = 0;
+      queuedResults.length = 0;
+      getResult = acceptPush;
     },
   };
 }

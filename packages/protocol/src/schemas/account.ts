@@ -5,7 +5,8 @@ import { durationMinutesSchema } from './primitives';
 function isKnownTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
-    return true;
+    // Only some runtimes accept a UTC offset such as `+05:30`, which is not an IANA zone.
+    return /^[a-z]/i.test(timeZone);
   } catch {
     return false;
   }
@@ -15,7 +16,10 @@ const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be i
 
 const quietHoursSchema = z
   .object({ isEnabled: z.boolean(), startTime: timeOfDaySchema, endTime: timeOfDaySchema })
-  .refine(({ startTime, endTime }) => startTime !== endTime, 'startTime and endTime must differ');
+  .refine(({ startTime, endTime }) => startTime !== endTime, {
+    path: ['endTime'],
+    error: 'must differ from startTime',
+  });
 export type QuietHours = z.infer<typeof quietHoursSchema>;
 
 export const settingsSchema = z.object({

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import { hashPhoneNumber, type DevicePlatform } from '@awake-now/protocol';
+
+import { createTestApi } from './requests';
+import { TEST_SECRETS, type TestServer } from './test-server';
+
+export type TestUser = Awaited<ReturnType<typeof createUser>>;
+
+interface UserOptions {
+  /** Defaults to a number that has not signed in on this server. */
+  phoneNumber?: string;
+  /** With null, the user registers no device token. */
+  platform?: DevicePlatform | null;
+}
+
+export function buildPhoneNumber(index: number) {
+  return `+447700900${String(index).padStart(3, '0')}`;
+}
+
+export function buildPhoneHash(phoneNumber: string) {
+  return hashPhoneNumber(TEST_SECRETS.phoneHashPepper, phoneNumber);
+}
+
+/** Requests a code and returns it. Each request has its own IP address, to stay within the limit. */
+export async function requestCode(server: TestServer, phoneNumber: string) {
+  const { sentMessages } = server.codeMailer;
+  const messageIndex = sentMessages.length;
+  const response = await server.app.inject({
+    method: 'POST',
+    url: '/auth/request-code',
+    body: { phoneNumber },
+    remoteAddress: `2001:db8:${messageIndex}::1`,
+  });
+  if (response.statusCode !== 204) {
+    throw new Error(`POST /auth/request-code returned ${response.body}`);
+  }
+  return sentMessages[messageIndex].verificationCode;
+}
+
+/** Signs a user in through the API. Calls on one server must not overlap. */
+export async function createUser(server: TestServer, options: UserOptions = {}) {
+  const {
+    phoneNumber = buildPhoneNumber(server.codeMailer.sentMessages.length),
+    platform = 'ios',
+  } = options;
+  const verificationCode = await requestCode(server, phoneNumber);
+  const { authToken, userId } = await createTestApi(server).verifyCode({
+    phoneNumber,
+    verificationCode,
+  });
+  const api = createTestApi(server, authToken);
+  const pushToken = randomUUID();
+  if (platform) {
+    await api.registerDeviceToken({ platform, pushToken });
+  }
+  return {
+    id: userId,
+    phoneNumber,
+    phoneHash: buildPhoneHash(phoneNumber),
+    authToken,
+    pushToken,
+    api,
+  };
+}
+
+export async function createUsers(server: TestServer, userCount: number) {
+  const users: TestUser[] = [];
+  while (users.length < userCount) {
+    users.push(await createUser(server));
+  }
+  return users;
+}
+
+export async function linkMutually(user: TestUser, otherUser: TestUser) {
+  await user.api.addLink(otherUser.phoneHash);
+  await otherUser.api.addLink(user.phoneHash);
+}
+
+/** The first user is mutual with each of the others. */
+export async function createMutualUsers(server: TestServer, userCount = 2) {
+  const users = await createUsers(server, userCount);
+  for (const member of users.slice(1)) {
+    await linkMutually(users[0], member);
+  }
+  return users;
+}
+
+export async function getMembers(user: TestUser) {
+  const { members } = await user.api.getCircle();
+  return members;
+}
