@@ -1,0 +1,19 @@
+import type { Unsubscribe } from '@awake-now/mobile/src/platform/subscription';
+
+export interface EventEmitter<Event> {
+  subscribe: (listener: (event: Event) => void) => Unsubscribe;
+  emitEvent: (event: Event) => void;
+  hasListeners: () => boolean;
+}
+
+export function createEventEmitter<Event>(): EventEmitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitEvent: (event) => [...listeners].forEach((listener) => listener(event)),
+    hasListeners: () => listeners.size > 0,
+  };
+}
