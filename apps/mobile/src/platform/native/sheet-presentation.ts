@@ -1,0 +1,17 @@
+import { colors, radii } from '../../ui/theme';
+import type { SheetPresentation } from '../sheet-presentation';
+
+export function createSheetPresentation(): SheetPresentation {
+  return {
+    screenOptions: {
+      presentation: 'formSheet',
+      headerShown: false,
+      sheetAllowedDetents: 'fitToContents',
+      sheetCornerRadius: radii.sheet,
+      sheetGrabberVisible: true,
+      // Replaces iOS's translucent glass with the screen's background color.
+      sheetBackgroundEffect: 'color',
+      contentStyle: { backgroundColor: colors.surface },
+    },
+  };
+}
