@@ -3,6 +3,7 @@ import {
   settingsSchema,
   type DurationMinutes,
   type QuietHours,
+  type Settings,
   type SettingsPatch,
 } from '@awake-now/protocol';
 import { z } from 'zod';
@@ -59,21 +60,30 @@ export async function openSettingsService({
   const store = await openPersistentStore(database, STORED_SETTINGS);
   // A write whose response was lost, in this launch or the last, leaves the cache out of date.
   let isCacheCurrent = false;
+  let latestRequest = Promise.resolve();
 
   function updateState(change: Partial<SettingsState>): void {
     store.saveState({ ...store.getState(), ...change }).catch(scope.recordError);
   }
 
-  async function sendPatch(patch: SettingsPatch): Promise<void> {
-    isCacheCurrent = false;
-    updateState({ serverSettings: await api.updateSettings(patch) });
-    isCacheCurrent = true;
+  /** Requests run one at a time, so that the server and the cache both end with the last choice. */
+  function queueRequest(sendRequest: () => Promise<Settings>): Promise<void> {
+    async function cacheResponse(): Promise<void> {
+      isCacheCurrent = false;
+      updateState({ serverSettings: await sendRequest() });
+      isCacheCurrent = true;
+    }
+    latestRequest = latestRequest.then(cacheResponse, cacheResponse);
+    return latestRequest;
+  }
+
+  function sendPatch(patch: SettingsPatch): Promise<void> {
+    return queueRequest(() => api.updateSettings(patch));
   }
 
   const syncSettings = createRetryingTask(async () => {
     if (!isCacheCurrent) {
-      updateState({ serverSettings: await api.getSettings() });
-      isCacheCurrent = true;
+      await queueRequest(api.getSettings);
     }
     const { serverSettings, unsentDurationMinutes } = store.getState();
     if (unsentDurationMinutes !== null) {

@@ -19,8 +19,7 @@ export function useQuietHours(): QuietHoursForm {
     ({ serverSettings }) => (serverSettings ?? DEFAULT_SETTINGS).quietHours,
   );
   const [draft, setDraft] = useState<QuietHours | null>(null);
-  // The scope sends saves one at a time, so the last choice is the one that the server keeps.
-  const save = useMutation({ mutationFn: saveQuietHours, scope: { id: 'quietHours' } });
+  const save = useMutation({ mutationFn: saveQuietHours });
   const quietHours = draft ?? savedQuietHours;
   const hasEqualTimes = quietHours.startTime === quietHours.endTime;
 
