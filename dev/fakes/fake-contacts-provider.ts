@@ -2,7 +2,9 @@ import type {
   ContactsPermission,
   ContactsProvider,
   DeviceContact,
-} from '../../apps/mobile/src/platform/contacts-provider';
+} from '@awake-now/mobile/src/platform/contacts-provider';
+
+import { createEventEmitter } from './event-emitter';
 
 interface FakeContactsOptions {
   contacts?: DeviceContact[];
@@ -24,7 +26,7 @@ export function createFakeContactsProvider({
   contacts = [],
   permission = 'undetermined',
 }: FakeContactsOptions = {}): FakeContactsProvider {
-  const listeners = new Set<() => void>();
+  const changeEvents = createEventEmitter<undefined>();
   let promptAnswer: ContactsPermission = 'granted';
   let readError: Error | null = null;
 
@@ -43,13 +45,10 @@ export function createFakeContactsProvider({
       return readError ? Promise.reject(readError) : Promise.resolve(contacts.map(copyContact));
     },
     presentAccessPicker: () => Promise.resolve(),
-    subscribeToChanges: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToChanges: changeEvents.subscribe,
     setContacts: (nextContacts) => {
       contacts = nextContacts;
-      listeners.forEach((listener) => listener());
+      changeEvents.emitEvent(undefined);
     },
     setPermission: (nextPermission) => {
       permission = nextPermission;

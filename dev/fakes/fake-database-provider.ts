@@ -5,7 +5,7 @@ import type {
   LocalDatabase,
   SqlStatement,
   SqlValue,
-} from '../../apps/mobile/src/platform/database-provider';
+} from '@awake-now/mobile/src/platform/database-provider';
 
 /** Real SQLite in memory. Its data survives a second `openDatabase`, as it does an app restart. */
 export function createFakeDatabaseProvider(sqlJs: SqlJsStatic): DatabaseProvider {

@@ -3,7 +3,7 @@ import exampleMobileNumbers from 'libphonenumber-js/mobile/examples';
 
 import { phoneNumberSchema } from '../schemas/primitives';
 import { extractDialString } from './dial-string';
-import { getParsedNumberRegion, type Region } from './regions';
+import { listRegions, type Region } from './regions';
 
 /** Both numbers are in E.164 format. */
 export interface ResolvedPhoneNumber {
@@ -25,6 +25,15 @@ const OBSOLETE_MEXICAN_PREFIX = /^\+52(?:1|01|044|045)(?=\d{10}$)/;
 const OBSOLETE_BRAZILIAN_MOBILE_PREFIX = /^\+55[1-9]{2}(?=[6-9]\d{7}$)/;
 /** Argentine mobile numbers are saved with or without their 9, so both forms normalize to one. */
 const ARGENTINE_GEOGRAPHIC_PREFIX = /^\+54(?=[1-3]\d{9}$)/;
+/** No new number range starts with its country's trunk prefix, which is 0 elsewhere. */
+const NONZERO_TRUNK_PREFIX = /^\+(?:11|(?:7|375|993)8)/;
+
+/** Each item is `<calling code>:<length of the national number>`. */
+const MOBILE_NUMBER_LENGTHS: ReadonlySet<string> = new Set(
+  listRegions().map(
+    ({ region, callingCode }) => `${callingCode}:${exampleMobileNumbers[region].length}`,
+  ),
+);
 
 /**
  * Returns `input` in E.164 format, or null if it is not a complete phone number. `region` applies
@@ -77,13 +86,14 @@ function isCompleteNumber(parsedNumber: PhoneNumber): boolean {
  * Accepts mobile ranges that are newer than the metadata. The library's `isPossible` would also
  * accept short codes, numbers without an area code and national numbers of other countries.
  */
-function hasMobileNumberFormat(parsedNumber: PhoneNumber): boolean {
-  const { nationalNumber, countryCallingCode } = parsedNumber;
-  const region = getParsedNumberRegion(parsedNumber);
-  const trunkPrefix = countryCallingCode === '1' ? /^[01]/ : /^0/;
+function hasMobileNumberFormat({
+  countryCallingCode,
+  nationalNumber,
+  number,
+}: PhoneNumber): boolean {
   return (
-    region !== null &&
-    nationalNumber.length === exampleMobileNumbers[region].length &&
-    !trunkPrefix.test(nationalNumber)
+    MOBILE_NUMBER_LENGTHS.has(`${countryCallingCode}:${nationalNumber.length}`) &&
+    !nationalNumber.startsWith('0') &&
+    !NONZERO_TRUNK_PREFIX.test(number)
   );
 }

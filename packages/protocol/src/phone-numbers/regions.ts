@@ -3,7 +3,6 @@ import {
   getCountryCallingCode,
   parsePhoneNumberFromString,
   type CountryCode,
-  type PhoneNumber,
 } from 'libphonenumber-js/max';
 
 /** A two-letter code of a country or territory with a numbering plan, such as `GB`. */
@@ -14,13 +13,11 @@ export function listRegions(): { region: Region; callingCode: string }[] {
   return getCountries().map((region) => ({ region, callingCode: getCountryCallingCode(region) }));
 }
 
-/** An unassigned number under a shared calling code belongs to that code's main region. */
-export function getParsedNumberRegion(parsedNumber: PhoneNumber): Region | null {
-  return parsedNumber.country ?? parsedNumber.getPossibleCountries()[0] ?? null;
-}
-
-/** Returns the region of an E.164 number, or null if it is malformed or non-geographic. */
+/**
+ * Returns the region of an E.164 number, or null if it is malformed or non-geographic. An
+ * unassigned number under a shared calling code belongs to that code's main region.
+ */
 export function getPhoneNumberRegion(phoneNumber: string): Region | null {
   const parsedNumber = parsePhoneNumberFromString(phoneNumber);
-  return parsedNumber ? getParsedNumberRegion(parsedNumber) : null;
+  return parsedNumber?.country ?? parsedNumber?.getPossibleCountries()[0] ?? null;
 }

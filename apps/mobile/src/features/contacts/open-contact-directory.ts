@@ -19,7 +19,7 @@ interface ContactDirectoryOptions {
   database: LocalDatabase;
   api: Pick<ApiClient, 'matchPhoneHashes'>;
   clock: Clock;
-  account: { userId: string; phoneNumber: string; region: Region; pepper: string };
+  account: { phoneNumber: string; region: Region; pepper: string };
   /** Must be idempotent. If it rejects, the next sync calls it again. */
   removeStaleLink: (userId: string) => Promise<void>;
 }
