@@ -1,4 +1,6 @@
 export * from './fixtures';
+export * from './interleave';
+export * from './openapi';
 export * from './polls';
 export * from './requests';
 export * from './test-server';

@@ -12,7 +12,7 @@ import type { TestUser } from './test-users';
 export async function openPoll(server: TestServer, { api, authToken }: TestUser, origin?: string) {
   const { circleVersion } = await api.getCircle();
   const url = `/circle?knownVersion=${circleVersion}`;
-  const readSpy = vi.spyOn(readCircleStatement, 'execute');
+  const readSpy = vi.spyOn(readCircleStatement, 'execute').mockClear();
   const response = origin
     ? fetch(origin + url, { headers: { authorization: `Bearer ${authToken}` } })
     : sendRequest(server, { url, authToken });

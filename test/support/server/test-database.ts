@@ -10,6 +10,8 @@ const ROOT_TABLES = [
   'pgboss.job',
 ];
 
+export type TestDatabase = Awaited<ReturnType<typeof connectTestDatabase>>;
+
 /** Opens a connection through which a test inspects the database. */
 export async function connectTestDatabase(databaseUrl: string) {
   const client = new pg.Client(databaseUrl);

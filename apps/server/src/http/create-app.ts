@@ -1,4 +1,9 @@
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+} from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 
 import { registerAccountRoutes } from '../features/account/account-routes';
@@ -32,29 +37,31 @@ export async function createApp(context: ServerContext): Promise<FastifyInstance
     exposeHeadRoutes: false,
     // Fastify's own 503 body is not in the protocol's error format.
     return503OnClosing: false,
-    frameworkErrors: sendErrorResponse,
+    // Hooks do not run for a URL that the router rejects.
+    frameworkErrors: (error, request, reply) =>
+      sendErrorResponse(error, request, setCommonHeaders(reply)),
   });
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(sendRouteNotFound);
   app.removeContentTypeParser('text/plain');
-  addResponseHeaders(app);
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    setCommonHeaders(reply);
+    done();
+  });
   requireAuthentication(app, context);
   await registerOpenApi(app);
   registerRoutes(app, context);
   return app;
 }
 
-function addResponseHeaders(app: FastifyInstance): void {
-  app.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header('cache-control', 'no-store');
-    if (!app.server.listening) {
-      // A connection that becomes idle after `close` would delay it by the keep-alive timeout.
-      reply.header('connection', 'close');
-    }
-    done();
-  });
+function setCommonHeaders(reply: FastifyReply): FastifyReply {
+  if (!reply.server.server.listening) {
+    // A connection that becomes idle after `close` would delay it by the keep-alive timeout.
+    reply.header('connection', 'close');
+  }
+  return reply.header('cache-control', 'no-store');
 }
 
 function requireAuthentication(app: FastifyInstance, context: ServerContext): void {

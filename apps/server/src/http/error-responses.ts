@@ -28,7 +28,7 @@ const MESSAGE_BY_FASTIFY_CODE: Partial<Record<string, string>> = {
   FST_ERR_CTP_EMPTY_JSON_BODY: 'body is empty although Content-Type is application/json',
   FST_ERR_CTP_INVALID_JSON_BODY: 'body is not valid JSON',
   FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Content-Type must be application/json',
-  FST_ERR_CTP_INVALID_CONTENT_LENGTH: 'body is not UTF-8 text of the size in Content-Length',
+  FST_ERR_CTP_INVALID_CONTENT_LENGTH: 'body size differs from Content-Length',
 };
 
 /** The only place where an error becomes an HTTP response. */

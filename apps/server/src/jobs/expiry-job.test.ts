@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@awake-now/protocol';
+import { expect } from 'vitest';
+
+import {
+  buildProblemReport,
+  buildStartRequest,
+  createMutualUsers,
+  createUser,
+  requestCode,
+  START_TIME,
+  test,
+} from '../../../../test/support/server';
+
+async function runExpiryJobAfter(server, delayMs) {
+  server.clock.advanceTime(delayMs);
+  await server.runExpiryJob();
+}
+
+test.for([
+  ['active', 30 * MS_PER_MINUTE - 1],
+  ['expired', 30 * MS_PER_MINUTE],
+])('leaves a 30-minute session %s after %i ms', async ([state, delayMs], { server, database }) => {
+  const { api } = await createUser(server);
+  await api.startSession(buildStartRequest({ durationMinutes: 30 }));
+
+  await runExpiryJobAfter(server, delayMs);
+
+  expect(await database.queryRows('SELECT state FROM awake_sessions')).toEqual([{ state }]);
+});
+
+test('does not mark an ended session as expired', async ({ server, database }) => {
+  const { api } = await createUser(server);
+  const session = await api.startSession(buildStartRequest({ durationMinutes: 30 }));
+  await api.endSession(session.id);
+
+  await runExpiryJobAfter(server, 30 * MS_PER_MINUTE);
+
+  expect(await database.queryRows('SELECT state FROM awake_sessions')).toEqual([
+    { state: 'ended' },
+  ]);
+});
+
+test.for([
+  [
+    'keeps the records of a session until an hour past endsAt',
+    -1,
+    ['pgboss.job', 'pgboss.job_common', 'public.awake_sessions', 'public.push_deliveries'],
+  ],
+  ['deletes every record of a session an hour past endsAt', 0, []],
+])('%s', async ([, offsetMs, expectedTables], { server, database }) => {
+  const [{ api }] = await createMutualUsers(server);
+  await api.startSession(buildStartRequest({ durationMinutes: 60 }));
+  const [{ key }] = await database.queryRows('SELECT key FROM awake_sessions');
+
+  await runExpiryJobAfter(server, 2 * MS_PER_HOUR + offsetMs);
+
+  expect(await database.findTablesContaining(key)).toEqual(expectedTables);
+});
+
+test('deletes a backlog that exceeds one batch', async ({ server, database }) => {
+  const user = await createUser(server);
+  await database.queryRows(
+    `INSERT INTO awake_sessions (user_id, id, state, started_at, ends_at, created_at)
+     SELECT $1, gen_random_uuid(), 'ended', $2, $2, $2 FROM generate_series(1, 1001)`,
+    [user.id, START_TIME],
+  );
+
+  await runExpiryJobAfter(server, MS_PER_HOUR);
+
+  expect(await database.queryRows('SELECT FROM awake_sessions')).toEqual([]);
+});
+
+test.for([
+  {
+    record: 'the end of an unknown session',
+    tableName: 'awake_sessions',
+    retentionMs: MS_PER_HOUR,
+    createRecord: ({ api }) => api.endSession(randomUUID()),
+  },
+  {
+    record: 'a problem report',
+    tableName: 'problem_reports',
+    retentionMs: 90 * MS_PER_DAY,
+    createRecord: ({ api }) => api.sendProblemReport(buildProblemReport()),
+  },
+  {
+    record: 'an unused code',
+    tableName: 'verification_codes',
+    retentionMs: 11 * MS_PER_MINUTE,
+    createRecord: ({ phoneNumber }, server) => requestCode(server, phoneNumber),
+  },
+])(
+  'retains $record for exactly $retentionMs ms',
+  async ({ tableName, retentionMs, createRecord }, { server, database }) => {
+    await createRecord(await createUser(server), server);
+
+    await runExpiryJobAfter(server, retentionMs - 1);
+    const rowsBefore = await database.queryRows(`SELECT FROM ${tableName}`);
+    await runExpiryJobAfter(server, 1);
+    const rowsAfter = await database.queryRows(`SELECT FROM ${tableName}`);
+
+    expect([rowsBefore.length, rowsAfter.length]).toEqual([1, 0]);
+  },
+);
+
+test('deletes only the rate-limit counters whose window has ended', async ({
+  server,
+  database,
+}) => {
+  await database.queryRows(
+    "INSERT INTO rate_limit_counters VALUES ('ended', 1, $1), ('current', 1, $2)",
+    [Date.now() - MS_PER_HOUR, Date.now() + MS_PER_HOUR],
+  );
+
+  await server.runExpiryJob();
+
+  expect(await database.queryRows('SELECT key FROM rate_limit_counters')).toEqual([
+    { key: 'current' },
+  ]);
+});
