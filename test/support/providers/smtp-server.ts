@@ -20,6 +20,8 @@ const PASSWORD = 'p@ss/word';
 export async function startSmtpServer(certificate: TlsCertificate, overrides?: SMTPServerOptions) {
   const mails: RecordedMail[] = [];
   const connectionErrors: Error[] = [];
+  const pendingReplies: (() => void)[] = [];
+  let isPaused = false;
   const smtpServer = new SMTPServer({
     ...certificate,
     disableReverseLookup: true,
@@ -27,6 +29,8 @@ export async function startSmtpServer(certificate: TlsCertificate, overrides?: S
       username === USERNAME && password === PASSWORD
         ? callback(null, { user: username })
         : callback(new Error('Invalid credentials')),
+    onRcptTo: (_address, _session, callback) =>
+      isPaused ? pendingReplies.push(callback) : callback(),
     onData: async (stream, { envelope, secure }, callback) => {
       const [header = '', body = ''] = (await text(stream)).split('\r\n\r\n');
       mails.push({
@@ -46,5 +50,18 @@ export async function startSmtpServer(certificate: TlsCertificate, overrides?: S
 
   const credentials = [USERNAME, PASSWORD].map(encodeURIComponent).join(':');
   const url = `smtp://${credentials}@127.0.0.1:${listener.port}`;
-  return { ...listener, url, mails, connectionErrors };
+  return {
+    ...listener,
+    url,
+    mails,
+    connectionErrors,
+    /** Withholds the reply to each RCPT command until `resumeReplies`. */
+    pauseReplies: () => {
+      isPaused = true;
+    },
+    resumeReplies: () => {
+      isPaused = false;
+      pendingReplies.splice(0).forEach((sendReply) => sendReply());
+    },
+  };
 }

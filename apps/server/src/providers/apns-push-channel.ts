@@ -19,13 +19,18 @@ export interface ApnsOptions {
   topic: string;
 }
 
+interface ApnsPushChannel extends PushChannel {
+  /** Closes the HTTP/2 connection, which would keep the process running. */
+  close: () => void;
+}
+
 const HTTPS_PORT = 443;
 const HTTP_STATUS_GONE = 410;
 
 /** These 4xx reasons describe the connection or the provider token, which node-apn then renews. */
 const TRANSIENT_REASONS = ['IdleTimeout', 'ExpiredProviderToken'];
 
-export function createApnsPushChannel(options: ApnsOptions, timeoutMs: number): PushChannel {
+export function createApnsPushChannel(options: ApnsOptions, timeoutMs: number): ApnsPushChannel {
   let currentProvider = createProvider(options, timeoutMs);
 
   return {
@@ -45,6 +50,7 @@ export function createApnsPushChannel(options: ApnsOptions, timeoutMs: number): 
       }
       return result;
     },
+    close: () => void currentProvider.shutdown(),
   };
 }
 

@@ -42,5 +42,5 @@ function buildCodeText(verificationCode: string): string {
 function throwRedactedError(error: unknown): never {
   const { code = 'EUNKNOWN', responseCode } = error as NodemailerError;
   const reason = responseCode === undefined ? code : `${code} ${responseCode}`;
-  throw Object.assign(new Error(`SMTP delivery failed: ${reason}`), { code: reason });
+  throw new Error(`SMTP delivery failed: ${reason}`);
 }

@@ -1,0 +1,5 @@
+import { listProblemReports } from '../features/problem-reports/problem-report-queries';
+import { formatProblemReports } from './format-problem-reports';
+import { queryDatabase, runCommand } from './run-command';
+
+await runCommand(async () => formatProblemReports(await queryDatabase(listProblemReports)));

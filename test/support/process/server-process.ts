@@ -1,0 +1,47 @@
+import { spawnNpmScript } from './npm-script';
+
+export type ServerProcess = ReturnType<typeof spawnServerProcess>;
+
+/** Runs `npm start`. `sendSignal` addresses npm, as a process supervisor would. */
+export function spawnServerProcess(environment: Record<string, string>) {
+  const { child, getOutput, waitForExit } = spawnNpmScript('start', [], environment);
+
+  /** Skips lines that are incomplete or that Node printed, such as warnings. */
+  function listLogEntries() {
+    return (getOutput().match(/^\{.*\}\n/gm) ?? []).map((line) => JSON.parse(line));
+  }
+
+  function findLogEntry(message: string) {
+    return listLogEntries().find((entry) => entry.msg === message);
+  }
+
+  function waitForLogEntry(message: string) {
+    return new Promise((resolve, reject) => {
+      const resolveIfLogged = () => findLogEntry(message) && resolve(findLogEntry(message));
+      child.stdout.on('data', resolveIfLogged);
+      resolveIfLogged();
+      waitForExit().then(({ output }) =>
+        reject(new Error(`The server exited without logging "${message}":\n${output}`)),
+      );
+    });
+  }
+
+  async function kill() {
+    // npm cannot forward SIGKILL, so that signal goes to the process id in the server's log.
+    const [firstEntry] = listLogEntries();
+    if (firstEntry && child.exitCode === null && child.signalCode === null) {
+      process.kill(firstEntry.pid, 'SIGKILL');
+    } else {
+      child.kill('SIGTERM');
+    }
+    await waitForExit();
+  }
+
+  return {
+    listLogEntries,
+    waitForLogEntry,
+    waitForExit,
+    sendSignal: (signal: NodeJS.Signals) => child.kill(signal),
+    kill,
+  };
+}
