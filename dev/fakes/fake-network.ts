@@ -10,6 +10,8 @@ interface RecordedRequest {
   url: string;
   headers: RequestInit['headers'];
   body: string | undefined;
+  /** Set once the app has received a response. */
+  responseStatus?: number;
 }
 
 /** A string must equal the request's `route`. */
@@ -55,11 +57,14 @@ export function createFakeNetwork(baseFetch: Fetch): FakeNetwork {
     const route = `${options.method ?? 'GET'} ${new URL(url).pathname}`;
     // The app sends only JSON text.
     const body = options.body as string | undefined;
-    requests.push({ route, url, headers: options.headers, body });
+    const request: RecordedRequest = { route, url, headers: options.headers, body };
+    requests.push(request);
 
     const forward = (): Promise<Response> => baseFetch(url, { ...options, signal });
     const interceptor = [...interceptors].findLast(({ pattern }) => isRouteMatch(route, pattern));
-    return await (interceptor ? interceptor.handleRequest(forward, signal) : forward());
+    const response = await (interceptor ? interceptor.handleRequest(forward, signal) : forward());
+    request.responseStatus = response.status;
+    return response;
   }
 
   function addInterceptor(pattern: RoutePattern, handleRequest: RequestHandler): RemoveInterceptor {
