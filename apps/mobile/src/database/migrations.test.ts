@@ -19,11 +19,9 @@ test('creates every table in an empty database', async () => {
   await migrateDatabase(database);
 
   expect(await listTableNames(database)).toEqual([
-    'circle_cache',
     'contact_cache',
     'invite',
     'number_cache',
-    'pending_action',
     'stored_value',
   ]);
 });

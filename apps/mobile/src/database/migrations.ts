@@ -3,21 +3,8 @@ import type { LocalDatabase } from '../platform/database-provider';
 /** Entry N upgrades format version N to N + 1. A released entry is never edited. */
 const MIGRATIONS: string[][] = [
   [
-    `CREATE TABLE circle_cache (
-      user_id TEXT PRIMARY KEY,
-      is_mutual INTEGER NOT NULL,
-      session_id TEXT,
-      awake_since TEXT,
-      awake_until TEXT
-    )`,
-    `CREATE TABLE pending_action (
-      sequence_number INTEGER PRIMARY KEY AUTOINCREMENT,
-      kind TEXT NOT NULL CHECK (kind IN ('start', 'end')),
-      session_id TEXT NOT NULL,
-      duration_minutes INTEGER,
-      created_at TEXT NOT NULL
-    )`,
     `CREATE TABLE stored_value (key TEXT PRIMARY KEY, json TEXT NOT NULL)`,
+    // A change to `normalizePhoneNumber` needs a migration that empties this table.
     `CREATE TABLE number_cache (
       saved_number TEXT PRIMARY KEY,
       dial_number TEXT NOT NULL,

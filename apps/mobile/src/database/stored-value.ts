@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { LocalDatabase, SqlStatement } from '../platform/database-provider';
+import type { LocalDatabase } from '../platform/database-provider';
 
 /** A single JSON value in the `stored_value` table. Its key and schema are part of the format. */
 export interface StoredValue<Value> {
@@ -20,20 +20,11 @@ export async function readValue<Value>(
   return row ? schema.parse(JSON.parse(row.json)) : defaultValue;
 }
 
-export function buildWriteStatement<Value>(
-  { key }: StoredValue<Value>,
-  value: Value,
-): SqlStatement {
-  return {
-    sql: 'INSERT OR REPLACE INTO stored_value (key, json) VALUES (?, ?)',
-    parameters: [key, JSON.stringify(value)],
-  };
-}
-
 export function writeValue<Value>(
   database: LocalDatabase,
-  storedValue: StoredValue<Value>,
+  { key }: StoredValue<Value>,
   value: Value,
 ): Promise<void> {
-  return database.runTransaction([buildWriteStatement(storedValue, value)]);
+  const sql = 'INSERT OR REPLACE INTO stored_value (key, json) VALUES (?, ?)';
+  return database.runTransaction([{ sql, parameters: [key, JSON.stringify(value)] }]);
 }

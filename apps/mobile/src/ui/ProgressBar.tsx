@@ -28,7 +28,6 @@ export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement
 
 const styles = StyleSheet.create({
   track: {
-    marginHorizontal: spacing.xxl,
     borderRadius: radii.round,
     backgroundColor: colors.surfaceRaised,
   },

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '../../errors/error-messages';
 import { Notice } from '../../ui/Notice';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { useConnectionStatus } from '../circle/circle-context';
 import { useContacts } from '../contacts/contacts-context';
 import { useChooseContacts } from './use-choose-contacts';
@@ -15,8 +16,16 @@ export function ContactListNotices({ isCircleFull }: { isCircleFull: boolean }):
   const isOffline = useConnectionStatus() === 'offline';
   const isAccessLimited = useContacts((state) => state.permission === 'limited');
   const syncError = useContacts((state) => state.syncError);
+  const syncProgress = useContacts((state) =>
+    state.hasUncheckedNumbers ? state.syncProgress : null,
+  );
   return (
     <>
+      {syncProgress !== null && !isOffline && (
+        <Notice glyph={UsersRound} title="Checking who’s on the app…">
+          <ProgressBar label="Checking contacts" progress={syncProgress} />
+        </Notice>
+      )}
       {isOffline && (
         <Notice
           glyph={CloudOff}

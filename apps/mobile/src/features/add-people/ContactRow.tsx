@@ -10,6 +10,7 @@ import { useAddLink } from '../circle/use-add-link';
 import { RELATIONSHIP_LABELS, type Relationship } from '../circle/use-relationships';
 import { useSharing } from '../circle/use-sharing';
 import type { MatchedContact, Person } from '../contacts/contact-directory';
+import { useContacts } from '../contacts/contacts-context';
 
 const RELATIONSHIP_GLYPHS = { mutual: Check, waiting: Hourglass, blocked: Ban };
 
@@ -77,6 +78,9 @@ function MatchedRow({ name, contact, relationship, isCircleFull }: MatchedRowPro
 
 function UnmatchedRow({ person }: { person: Person }): ReactElement {
   const { shareInvite } = useSharing();
+  const matchStatus = useContacts((state) =>
+    state.hasUncheckedNumbers ? 'Not checked yet' : 'Not on the app',
+  );
   if (person.phoneHashes.length === 0) {
     return (
       <PersonRow
@@ -88,7 +92,7 @@ function UnmatchedRow({ person }: { person: Person }): ReactElement {
   return (
     <PersonRow
       name={person.displayName}
-      status={person.isInvited ? 'Invited' : 'Not on the app'}
+      status={person.isInvited ? 'Invited' : matchStatus}
       action={
         <Button
           variant="secondary"

@@ -32,6 +32,8 @@ export interface ContactsState {
   contactsByUserId: ReadonlyMap<string, MatchedContact>;
   /** Sorted by name. Null until the first sync of this launch has read the address book. */
   people: readonly Person[] | null;
+  /** While true, a person without matches may still use the app: the server was not asked yet. */
+  hasUncheckedNumbers: boolean;
   /** Invited contacts who now use the app, until `clearInvite` is called for them. */
   joinedInvitees: readonly MatchedContact[];
   /** From 0 to 1 while a sync runs, otherwise null. */

@@ -56,6 +56,7 @@ function createSyncDependencies(options: ContactDirectoryOptions): SyncDependenc
     permission: 'undetermined',
     contactsByUserId: new Map(),
     people: null,
+    hasUncheckedNumbers: false,
     joinedInvitees: [],
     syncProgress: null,
     syncError: null,

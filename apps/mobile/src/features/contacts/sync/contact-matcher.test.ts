@@ -170,3 +170,20 @@ test('allows a failed rematch to be repeated at once', async () => {
 
   expect(matchPhoneHashes).toHaveBeenCalledTimes(2);
 });
+
+test('reports unchecked numbers after a first sync that could not reach the server', async () => {
+  const { directory, matchPhoneHashes } = await createFixture([RUTH]);
+  matchPhoneHashes.mockRejectedValue(NETWORK_ERROR);
+
+  await Promise.allSettled([directory.syncContacts()]);
+
+  expect(directory.store.getState().hasUncheckedNumbers).toBe(true);
+});
+
+test('reports no unchecked numbers after a successful sync', async () => {
+  const { directory } = await createFixture([RUTH]);
+
+  await directory.syncContacts();
+
+  expect(directory.store.getState().hasUncheckedNumbers).toBe(false);
+});

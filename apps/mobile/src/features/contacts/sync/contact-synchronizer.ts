@@ -42,6 +42,7 @@ export class ContactSynchronizer {
     const { store } = this.dependencies;
     store.setState({ syncProgress: 0, syncError: null });
     const syncError = await this.syncAddressBook(mode).then(() => null, convertToAppError);
+    this.publishUncheckedNumbers();
     store.setState({ syncProgress: null, syncError });
     return syncError;
   }
@@ -84,6 +85,7 @@ export class ContactSynchronizer {
     this.snapshot = await readAddressBook(this.dependencies, this.snapshot, (fraction) =>
       this.publishProgress(fraction * READ_PROGRESS_SHARE),
     );
+    this.publishUncheckedNumbers();
     await this.dependencies.contactCache.setAddressBook(this.snapshot.addressBook);
     return this.snapshot;
   }
@@ -93,6 +95,14 @@ export class ContactSynchronizer {
     this.snapshot = null;
     await this.dependencies.numberCache.clearNumbers();
     await this.dependencies.contactCache.clearContacts();
+  }
+
+  private publishUncheckedNumbers(): void {
+    const { numberCache, store } = this.dependencies;
+    const phoneHashes = [...(this.snapshot?.addressBook.ownersByPhoneHash.keys() ?? [])];
+    store.setState({
+      hasUncheckedNumbers: phoneHashes.some((hash) => numberCache.getMatchTimeMs(hash) === null),
+    });
   }
 
   private publishProgress(syncProgress: number): void {
