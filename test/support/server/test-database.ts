@@ -16,6 +16,7 @@ export type TestDatabase = Awaited<ReturnType<typeof connectTestDatabase>>;
 export async function connectTestDatabase(databaseUrl: string) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
+  await client.query(`ALTER DATABASE ${client.database} SET synchronous_commit = off`);
 
   async function queryRows(statement: string, values?: unknown[]) {
     const { rows } = await client.query(statement, values);

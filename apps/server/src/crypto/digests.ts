@@ -1,4 +1,4 @@
-import { createHash, createHmac } from 'node:crypto';
+import { createHash, createHmac, type KeyObject } from 'node:crypto';
 
 import type { ServerDependencies } from '../server-dependencies';
 
@@ -11,6 +11,10 @@ export function computeSha256(value: string): Buffer {
 }
 
 /** `domain` separates the uses of the one secret, so a digest of one kind never equals another. */
-export function computeHmac({ hmacSecret }: Secrets, domain: HmacDomain, value: string): Buffer {
+export function computeHmac(
+  { hmacSecret }: { hmacSecret: string | KeyObject },
+  domain: HmacDomain,
+  value: string,
+): Buffer {
   return createHmac('sha256', hmacSecret).update(`${domain}:${value}`).digest();
 }

@@ -1,7 +1,7 @@
 import { runTransaction } from '../../database/transaction';
 import { getCurrentTime, type ServerContext } from '../../server-context';
 import { markSessionEnded } from '../awake-sessions/session-queries';
-import { notifyUsersAndMutuals } from '../circle/circle-changes';
+import { notifyUserAndMutuals } from '../circle/circle-changes';
 import { deleteDeviceToken } from '../push/device-token-queries';
 import { deleteAuthToken } from './auth-token-queries';
 import type { Caller } from './caller';
@@ -15,6 +15,6 @@ export function signOut(context: ServerContext, caller: Caller): Promise<void> {
     await deleteAuthToken(transaction, userId);
     await deleteDeviceToken(transaction, userId);
     await markSessionEnded(transaction, { userId, now: getCurrentTime(context) });
-    await notifyUsersAndMutuals(transaction, [userId]);
+    await notifyUserAndMutuals(transaction, userId);
   });
 }

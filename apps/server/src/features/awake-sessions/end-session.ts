@@ -2,7 +2,7 @@ import { runTransaction } from '../../database/transaction';
 import { getCurrentTime, type ServerContext } from '../../server-context';
 import type { Caller } from '../auth/caller';
 import { lockCaller } from '../auth/user-locks';
-import { notifyUsersAndMutuals } from '../circle/circle-changes';
+import { notifyUserAndMutuals } from '../circle/circle-changes';
 import { insertTombstone, markSessionEnded } from './session-queries';
 
 /** An unknown `id` is recorded as ended, because its start request may still be in transit. */
@@ -11,7 +11,7 @@ export function endSession(context: ServerContext, caller: Caller, id: string): 
   return runTransaction(context.database, async (transaction) => {
     await lockCaller(transaction, caller);
     if (await markSessionEnded(transaction, session)) {
-      await notifyUsersAndMutuals(transaction, [caller.userId]);
+      await notifyUserAndMutuals(transaction, caller.userId);
     } else {
       await insertTombstone(transaction, session);
     }

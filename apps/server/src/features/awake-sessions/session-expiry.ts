@@ -3,7 +3,7 @@ import { MS_PER_HOUR } from '@awake-now/protocol';
 import type { Database, Transaction } from '../../database/database';
 import { runTransaction } from '../../database/transaction';
 import { getCurrentTime, type ServerContext } from '../../server-context';
-import { notifyUsersAndMutuals } from '../circle/circle-changes';
+import { notifyUserAndMutuals } from '../circle/circle-changes';
 import { deletePushJobs } from '../push/push-queues';
 import { deleteSessionBatch, EXPIRY_BATCH_SIZE, markBatchExpired } from './session-queries';
 
@@ -13,7 +13,9 @@ const RETENTION_MS = MS_PER_HOUR;
 export function expireSessions(context: ServerContext): Promise<void> {
   return processBatches(context.database, async (transaction) => {
     const userIds = await markBatchExpired(transaction, getCurrentTime(context));
-    await notifyUsersAndMutuals(transaction, userIds);
+    for (const userId of userIds) {
+      await notifyUserAndMutuals(transaction, userId);
+    }
     return userIds.length;
   });
 }

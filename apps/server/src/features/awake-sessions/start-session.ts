@@ -14,7 +14,7 @@ import { createRateLimitError } from '../../rate-limits/rate-limits';
 import { getCurrentTime, type ServerContext } from '../../server-context';
 import type { Caller } from '../auth/caller';
 import { lockCaller } from '../auth/user-locks';
-import { notifyUsersAndMutuals } from '../circle/circle-changes';
+import { notifyUserAndMutuals } from '../circle/circle-changes';
 import { listPlatformChannels } from '../push/platform-channels';
 import { enqueuePushJobs } from '../push/push-queues';
 import { formatSession, type SessionRow } from './session-row';
@@ -98,6 +98,6 @@ async function createSession(
   const platforms = listPlatformChannels(pushChannels).map(({ platform }) => platform);
   const rows = await insertSessionStatement.execute(transaction, { ...newSession, platforms });
   await enqueuePushJobs(jobQueue, transaction, getSingleRow(rows));
-  await notifyUsersAndMutuals(transaction, [userId]);
+  await notifyUserAndMutuals(transaction, userId);
   return { id, startedAtMs: startedAt.getTime(), endsAtMs: endsAt.getTime() };
 }

@@ -12,14 +12,13 @@ const notifyUsersStatement = defineStatement<{ userIds: string[] }>(
   `SELECT count(pg_notify('${CHANNEL_NAME}', user_id)) FROM unnest(:userIds::text[]) AS user_id`,
 );
 
-export const notifyUsersAndMutualsStatement = defineStatement<{ userIds: string[] }>(
-  'notify_users_and_mutuals',
+export const notifyUserAndMutualsStatement = defineStatement<{ userId: string }>(
+  'notify_user_and_mutuals',
   `SELECT count(pg_notify('${CHANNEL_NAME}', recipient.id::text))
-   FROM unnest(:userIds::uuid[]) AS user_id
-   CROSS JOIN LATERAL (
-     SELECT user_id
+   FROM (
+     SELECT target_user_id FROM mutual_links WHERE owner_id = :userId
      UNION ALL
-     SELECT target_user_id FROM mutual_links WHERE owner_id = user_id
+     SELECT :userId::uuid
    ) AS recipient (id)`,
 );
 
@@ -28,12 +27,12 @@ export async function notifyUsers(transaction: Transaction, userIds: string[]): 
   await notifyUsersStatement.execute(transaction, { userIds });
 }
 
-/** As `notifyUsers`, for everyone who can see these users' sessions. */
-export async function notifyUsersAndMutuals(
+/** As `notifyUsers`, for everyone who can see the session of `userId`. */
+export async function notifyUserAndMutuals(
   transaction: Transaction,
-  userIds: string[],
+  userId: string,
 ): Promise<void> {
-  await notifyUsersAndMutualsStatement.execute(transaction, { userIds });
+  await notifyUserAndMutualsStatement.execute(transaction, { userId });
 }
 
 /**

@@ -75,9 +75,9 @@ test('expires sessions when the scheduled job runs', async ({ startServer, datab
   const user = await createUser(server);
   const session = await user.api.startSession(buildStartRequest());
   server.clock.setTime(Date.parse(session.endsAt));
-  await database.queryRows("INSERT INTO pgboss.job (name) VALUES ('expiry')");
-
   await server.startJobs();
+
+  await database.queryRows("INSERT INTO pgboss.job (name) VALUES ('expiry')");
 
   await expect
     .poll(() => database.queryRows('SELECT state FROM awake_sessions'))
