@@ -76,6 +76,7 @@ test('clears the state when access is revoked', async () => {
   expect(fixture.getState()).toEqual({
     permission: 'denied',
     contactsByUserId: new Map(),
+    hasUncheckedNumbers: false,
     people: null,
     joinedInvitees: [],
     syncProgress: null,
