@@ -25,7 +25,7 @@ beforeAll(async () => {
 
 afterAll(() => deployment.stop());
 
-/** An uncommitted schema of the migrator's name blocks both processes until both are migrating. */
+/** An uncommitted `drizzle` schema blocks each process until both have begun to migrate. */
 async function startServersSimultaneously() {
   const blockingConnection = await connectTestDatabase(deployment.environment.DATABASE_URL);
   await blockingConnection.queryRows('BEGIN; CREATE SCHEMA drizzle');

@@ -2,7 +2,7 @@ import { pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pin
 
 import { describeError } from './errors/describe-error';
 
-/** Returns a logger that writes one JSON object per line to `destination`, or to standard output. */
+/** Returns a logger that writes JSON lines to `destination`, by default standard output. */
 export function createLogger(destination?: DestinationStream): Logger {
   return pino(
     {

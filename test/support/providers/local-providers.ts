@@ -6,8 +6,6 @@ import { startApnsServer, startFcmServer } from './push-servers';
 import { startSmtpServer } from './smtp-server';
 import { generateTlsCertificate } from './tls-certificate';
 
-export type LocalProviders = Awaited<ReturnType<typeof startLocalProviders>>;
-
 /**
  * Starts local SMTP, APNs and FCM servers. `environment` sets every server variable but
  * `DATABASE_URL`, so a developer's `.env` file cannot direct a test to a real provider.

@@ -16,7 +16,7 @@ interface RecordedMail {
 const USERNAME = 'codes@example.com';
 const PASSWORD = 'p@ss/word';
 
-/** Starts an SMTP server that offers STARTTLS, requires the credentials in `url` and records mail. */
+/** Starts a recording SMTP server that offers STARTTLS and requires the credentials in `url`. */
 export async function startSmtpServer(certificate: TlsCertificate, overrides?: SMTPServerOptions) {
   const mails: RecordedMail[] = [];
   const connectionErrors: Error[] = [];

@@ -29,7 +29,7 @@ export function parseEnrollmentArguments(args: string[]): {
   const phoneNumber = normalizePhoneNumber(phoneNumberText, region);
   if (!phoneNumber) {
     throw new Error(
-      `phoneNumber must be complete, with a calling code such as +44 unless --region is set\n${USAGE}`,
+      `phoneNumber must be a complete number, with a calling code or --region\n${USAGE}`,
     );
   }
   return { phoneNumber, mailAddress };

@@ -7,7 +7,7 @@ import { runPushAttempt } from './push-attempt';
 import { buildFcmMessage } from './push-payloads';
 
 /** The fields of a Google service account key file that the channel reads. */
-export interface ServiceAccount {
+interface ServiceAccount {
   project_id: string;
   client_email: string;
   private_key: string;
