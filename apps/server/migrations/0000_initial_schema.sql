@@ -7,7 +7,6 @@ CREATE TABLE "awake_sessions" (
 	"state" "session_state" NOT NULL,
 	"started_at" timestamp with time zone NOT NULL,
 	"ends_at" timestamp with time zone NOT NULL,
-	"ended_early_at" timestamp with time zone,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -15,7 +14,7 @@ CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_user_id" uuid NOT NULL,
 	"is_deferred" boolean DEFAULT false NOT NULL,
-	"created_at" timestamp with time zone NOT NULL,
+	"created_on" date NOT NULL,
 	CONSTRAINT "blocks_blocker_id_blocked_user_id_pk" PRIMARY KEY("blocker_id","blocked_user_id")
 );
 --> statement-breakpoint
@@ -35,7 +34,6 @@ CREATE TABLE "enrolled_phone_numbers" (
 CREATE TABLE "links" (
 	"owner_id" uuid NOT NULL,
 	"target_user_id" uuid NOT NULL,
-	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "links_owner_id_target_user_id_pk" PRIMARY KEY("owner_id","target_user_id")
 );
 --> statement-breakpoint
@@ -47,7 +45,7 @@ CREATE TABLE "problem_reports" (
 	"device_model" text NOT NULL,
 	"error_codes" text[] NOT NULL,
 	"note" text NOT NULL,
-	"created_at" timestamp with time zone NOT NULL,
+	"created_on" date NOT NULL,
 	CONSTRAINT "problem_reports_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -80,7 +78,6 @@ CREATE TABLE "users" (
 	"is_quiet_enabled" boolean DEFAULT false NOT NULL,
 	"quiet_start_time" time DEFAULT '01:00' NOT NULL,
 	"quiet_end_time" time DEFAULT '05:00' NOT NULL,
-	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "users_phone_hmac_unique" UNIQUE("phone_hmac"),
 	CONSTRAINT "users_auth_token_hash_unique" UNIQUE("auth_token_hash")
 );
@@ -106,6 +103,7 @@ CREATE UNIQUE INDEX "awake_sessions_user_id_id_index" ON "awake_sessions" USING 
 CREATE UNIQUE INDEX "awake_sessions_active_user_id_index" ON "awake_sessions" USING btree ("user_id") WHERE state = 'active';--> statement-breakpoint
 CREATE INDEX "awake_sessions_ends_at_index" ON "awake_sessions" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_updated_at_index" ON "device_tokens" USING btree ("updated_at") WHERE (updated_at AT TIME ZONE 'UTC')::time <> '00:00';--> statement-breakpoint
 CREATE INDEX "links_target_user_id_owner_id_index" ON "links" USING btree ("target_user_id","owner_id");--> statement-breakpoint
 CREATE INDEX "push_deliveries_session_key_index" ON "push_deliveries" USING btree ("session_key");--> statement-breakpoint
 CREATE INDEX "push_deliveries_recipient_id_index" ON "push_deliveries" USING btree ("recipient_id");--> statement-breakpoint

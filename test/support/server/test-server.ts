@@ -8,6 +8,8 @@ import { createFakeCodeMailer } from '../../../dev/fakes/fake-code-mailer';
 import { createFakePushProvider } from '../../../dev/fakes/fake-push-provider';
 
 export const START_TIME = '2027-01-12T03:10:00.000Z';
+/** `START_TIME`, truncated to its UTC date. */
+export const START_DATE = '2027-01-12T00:00:00.000Z';
 
 export const TEST_SECRETS = {
   phoneHashPepper: 'test-phone-hash-pepper',

@@ -31,19 +31,19 @@ const CASCADE = { onDelete: 'cascade' } as const;
 export const devicePlatform = pgEnum('device_platform', devicePlatformSchema.enum);
 export const sessionState = pgEnum('session_state', ['active', 'ended', 'expired']);
 
+// A time of day would record when a user was awake, so long-lived rows hold only UTC dates.
+
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
   phoneHmac: bytea('phone_hmac').notNull().unique(),
   /** Null while signed out. An account has at most one auth token. */
   authTokenHash: bytea('auth_token_hash').unique(),
-  /** A UTC date, because a time of day would record when the user was awake. */
   authTokenLastUsedOn: date('auth_token_last_used_on').notNull(),
   defaultDurationMinutes: integer('default_duration_minutes').$type<DurationMinutes>(),
   timeZone: text('time_zone').notNull().default(DEFAULT_SETTINGS.timeZone),
   isQuietEnabled: boolean('is_quiet_enabled').notNull().default(false),
   quietStartTime: time('quiet_start_time').notNull().default(DEFAULT_SETTINGS.quietHours.startTime),
   quietEndTime: time('quiet_end_time').notNull().default(DEFAULT_SETTINGS.quietHours.endTime),
-  createdAt: timestamp('created_at', WITH_TIME_ZONE).notNull(),
 });
 
 export const verificationCodes = pgTable('verification_codes', {
@@ -69,7 +69,6 @@ export const links = pgTable(
     targetUserId: uuid('target_user_id')
       .notNull()
       .references(() => users.id, CASCADE),
-    createdAt: timestamp('created_at', WITH_TIME_ZONE).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.targetUserId] }),
@@ -99,7 +98,7 @@ export const blocks = pgTable(
       .references(() => users.id, CASCADE),
     /** True while an earlier block in the opposite direction exists. See `blockUser`. */
     isDeferred: boolean('is_deferred').notNull().default(false),
-    createdAt: timestamp('created_at', WITH_TIME_ZONE).notNull(),
+    createdOn: date('created_on', { mode: 'date' }).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedUserId] }),
@@ -121,7 +120,6 @@ export const awakeSessions = pgTable(
     /** Equal to `endsAt` if the end request arrived before the start request. */
     startedAt: timestamp('started_at', WITH_TIME_ZONE).notNull(),
     endsAt: timestamp('ends_at', WITH_TIME_ZONE).notNull(),
-    endedEarlyAt: timestamp('ended_early_at', WITH_TIME_ZONE),
     createdAt: timestamp('created_at', WITH_TIME_ZONE).notNull(),
   },
   (table) => [
@@ -133,14 +131,22 @@ export const awakeSessions = pgTable(
   ],
 );
 
-export const deviceTokens = pgTable('device_tokens', {
-  userId: uuid('user_id')
-    .primaryKey()
-    .references(() => users.id, CASCADE),
-  platform: devicePlatform('platform').notNull(),
-  pushToken: text('push_token').notNull().unique(),
-  updatedAt: timestamp('updated_at', WITH_TIME_ZONE).notNull(),
-});
+/** Matches the device tokens whose `updated_at` has not been truncated to a date. */
+export const hasRegistrationTime = sql`(updated_at AT TIME ZONE 'UTC')::time <> '00:00'`;
+
+export const deviceTokens = pgTable(
+  'device_tokens',
+  {
+    userId: uuid('user_id')
+      .primaryKey()
+      .references(() => users.id, CASCADE),
+    platform: devicePlatform('platform').notNull(),
+    pushToken: text('push_token').notNull().unique(),
+    /** The latest registration. The expiry job truncates it to its UTC date. */
+    updatedAt: timestamp('updated_at', WITH_TIME_ZONE).notNull(),
+  },
+  (table) => [index().on(table.updatedAt).where(hasRegistrationTime)],
+);
 
 export const pushDeliveries = pgTable(
   'push_deliveries',
@@ -170,7 +176,7 @@ export const problemReports = pgTable(
     deviceModel: text('device_model').notNull(),
     errorCodes: text('error_codes').array().notNull().$type<ErrorCode[]>(),
     note: text('note').notNull(),
-    createdAt: timestamp('created_at', WITH_TIME_ZONE).notNull(),
+    createdOn: date('created_on', { mode: 'date' }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );

@@ -9,6 +9,7 @@ import {
   createMutualUsers,
   createUser,
   requestCode,
+  START_DATE,
   START_TIME,
   test,
 } from '../../../../test/support/server';
@@ -44,17 +45,17 @@ test('does not mark an ended session as expired', async ({ server, database }) =
 
 test.for([
   [
-    'keeps the records of a session until an hour past endsAt',
+    'keeps the records of a session until 55 minutes past endsAt',
     -1,
     ['pgboss.job', 'pgboss.job_common', 'public.awake_sessions', 'public.push_deliveries'],
   ],
-  ['deletes every record of a session an hour past endsAt', 0, []],
+  ['deletes every record of a session 55 minutes past endsAt', 0, []],
 ])('%s', async ([, offsetMs, expectedTables], { server, database }) => {
   const [{ api }] = await createMutualUsers(server);
   await api.startSession(buildStartRequest({ durationMinutes: 60 }));
   const [{ key }] = await database.queryRows('SELECT key FROM awake_sessions');
 
-  await runExpiryJobAfter(server, 2 * MS_PER_HOUR + offsetMs);
+  await runExpiryJobAfter(server, (60 + 55) * MS_PER_MINUTE + offsetMs);
 
   expect(await database.findTablesContaining(key)).toEqual(expectedTables);
 });
@@ -76,13 +77,13 @@ test.for([
   {
     record: 'the end of an unknown session',
     tableName: 'awake_sessions',
-    retentionMs: MS_PER_HOUR,
+    retentionMs: 55 * MS_PER_MINUTE,
     createRecord: ({ api }) => api.endSession(randomUUID()),
   },
   {
     record: 'a problem report',
     tableName: 'problem_reports',
-    retentionMs: 90 * MS_PER_DAY,
+    retentionMs: Date.parse(START_DATE) + 90 * MS_PER_DAY - Date.parse(START_TIME),
     createRecord: ({ api }) => api.sendProblemReport(buildProblemReport()),
   },
   {

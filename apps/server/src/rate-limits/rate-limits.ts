@@ -1,10 +1,11 @@
-import { systemClock, type Limits, type RateLimit } from '@awake-now/protocol';
+import { MS_PER_SECOND, systemClock, type Limits, type RateLimit } from '@awake-now/protocol';
 import { getTableName, lte } from 'drizzle-orm';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { Queryable } from '../database/database';
 import { rateLimitCounters } from '../database/schema';
 import { createRetryAfterError, type ApiError } from '../errors/api-error';
+import type { ServerDependencies } from '../server-dependencies';
 
 type RateLimitName = {
   [Name in keyof Limits]: Limits[Name] extends RateLimit ? Name : never;
@@ -17,12 +18,17 @@ interface Consumption {
   unitCount?: number;
 }
 
-/** Adds to a counter that all processes share, and throws `rate_limited` past its limit. */
+/**
+ * Adds to a counter that all processes share, and throws `rate_limited` past its limit. Windows end
+ * on the UTC hour or day: one that began with the first request would record that request's time.
+ */
 export async function consumeRateLimit(
+  { limits, clock }: Pick<ServerDependencies, 'limits' | 'clock'>,
   database: Queryable,
-  limits: Limits,
   { limitName, subjectHmac, unitCount = 1 }: Consumption,
 ): Promise<void> {
+  const { maxCount, windowSeconds } = limits[limitName];
+  const elapsedSeconds = Math.floor(clock.getTimeMs() / MS_PER_SECOND) % windowSeconds;
   // The limiter is stateless. Creating it per call lets it join the caller's transaction.
   const limiter = new RateLimiterPostgres({
     storeClient: database.$client,
@@ -30,8 +36,8 @@ export async function consumeRateLimit(
     tableCreated: true,
     clearExpiredByTimeout: false,
     keyPrefix: limitName,
-    points: limits[limitName].maxCount,
-    duration: limits[limitName].windowSeconds,
+    points: maxCount,
+    duration: windowSeconds - elapsedSeconds,
   });
   await mapRejection(
     limiter.consume(subjectHmac.toString('base64url'), unitCount),

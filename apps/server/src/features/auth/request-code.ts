@@ -17,8 +17,8 @@ export async function requestCode(
   phoneNumber: string,
   ipAddress: string,
 ): Promise<CodeMessage | undefined> {
-  const { database, limits, codeRecipientTemplate } = context;
-  await consumeRateLimit(database, limits, {
+  const { database, codeRecipientTemplate } = context;
+  await consumeRateLimit(context, database, {
     limitName: 'codeRequestsPerIpAddress',
     subjectHmac: computeHmac(context, 'ip', getClientNetwork(ipAddress)),
   });

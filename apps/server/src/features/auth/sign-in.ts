@@ -43,7 +43,6 @@ async function issueAuthToken(
     phoneHmac,
     authTokenHash: computeSha256(authToken),
     authTokenLastUsedOn: formatUtcDate(now),
-    createdAt: now,
   });
   await deleteDeviceToken(transaction, userId);
   await notifyUsers(transaction, [userId]);

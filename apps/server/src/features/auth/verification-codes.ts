@@ -24,7 +24,7 @@ export async function issueCode(
   const previousCode = await lockStoredCode(transaction, phoneHmac);
   assertNoLockout(context, previousCode);
   assertResendIntervalElapsed(context, previousCode);
-  await consumeRateLimit(transaction, context.limits, {
+  await consumeRateLimit(context, transaction, {
     limitName: 'codeRequestsPerNumber',
     subjectHmac: phoneHmac,
   });

@@ -13,7 +13,7 @@ export async function markSessionEnded(
 ): Promise<boolean> {
   const { rowCount } = await transaction
     .update(awakeSessions)
-    .set({ state: 'ended', endedEarlyAt: now })
+    .set({ state: 'ended' })
     .where(
       and(
         eq(awakeSessions.userId, userId),

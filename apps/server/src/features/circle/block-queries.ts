@@ -4,14 +4,14 @@ import { and, desc, eq, not, or, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/database';
 import { blocks } from '../../database/schema';
 
-/** Returns the blocks that are in effect, newest first. */
+/** Returns the blocks that are in effect, newest date first. `createdAt` is midnight UTC. */
 export async function listBlocks(database: Queryable, blockerId: string): Promise<Block[]> {
   const rows = await database
     .select()
     .from(blocks)
     .where(and(eq(blocks.blockerId, blockerId), not(blocks.isDeferred)))
-    .orderBy(desc(blocks.createdAt), blocks.blockedUserId);
-  return rows.map((row) => ({ userId: row.blockedUserId, createdAt: row.createdAt.toISOString() }));
+    .orderBy(desc(blocks.createdOn), blocks.blockedUserId);
+  return rows.map((row) => ({ userId: row.blockedUserId, createdAt: row.createdOn.toISOString() }));
 }
 
 export async function hasBlock(

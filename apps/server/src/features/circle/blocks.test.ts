@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@awake-now/protocol';
 import { describe, expect } from 'vitest';
 
 import {
@@ -8,7 +9,7 @@ import {
   getMembers,
   linkMutually,
   sendRequest,
-  START_TIME,
+  START_DATE,
   test,
 } from '../../../../../test/support/server';
 
@@ -32,17 +33,17 @@ test('blocks a user who is not in the circle', async ({ server }) => {
 
   await blocker.api.blockUser(otherUser.id.toUpperCase());
 
-  expect(await blocker.api.listBlocks()).toEqual([{ userId: otherUser.id, createdAt: START_TIME }]);
+  expect(await blocker.api.listBlocks()).toEqual([{ userId: otherUser.id, createdAt: START_DATE }]);
 });
 
 test('leaves a block unchanged when it is repeated', async ({ server }) => {
   const { blocker, blockedUser } = await createBlockedPair(server);
-  server.clock.advanceTime(1000);
+  server.clock.advanceTime(MS_PER_DAY);
 
   await blocker.api.blockUser(blockedUser.id);
 
   expect(await blocker.api.listBlocks()).toEqual([
-    { userId: blockedUser.id, createdAt: START_TIME },
+    { userId: blockedUser.id, createdAt: START_DATE },
   ]);
 });
 

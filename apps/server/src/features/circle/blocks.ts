@@ -29,8 +29,8 @@ export async function blockUser(
       return;
     }
     const isDeferred = await hasBlock(transaction, blockedUserId, blockerId);
-    const createdAt = getCurrentTime(context);
-    await insertBlock(transaction, { blockerId, blockedUserId, isDeferred, createdAt });
+    const createdOn = getCurrentTime(context);
+    await insertBlock(transaction, { blockerId, blockedUserId, isDeferred, createdOn });
     await deleteLink(transaction, blockerId, blockedUserId);
     await deleteLink(transaction, blockedUserId, blockerId);
     await cancelDeliveries(transaction, [blockerId, blockedUserId]);

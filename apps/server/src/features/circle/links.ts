@@ -2,7 +2,7 @@ import type { Transaction } from '../../database/database';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../errors/api-error';
 import { consumeRateLimit } from '../../rate-limits/rate-limits';
-import { getCurrentTime, type ServerContext } from '../../server-context';
+import type { ServerContext } from '../../server-context';
 import type { Caller } from '../auth/caller';
 import { lockUserPair } from '../auth/user-locks';
 import { findVisibleUsers } from '../contacts/match-contacts';
@@ -16,7 +16,7 @@ export async function addLink(
   caller: Caller,
   phoneHash: string,
 ): Promise<string> {
-  await consumeRateLimit(context.database, context.limits, {
+  await consumeRateLimit(context, context.database, {
     limitName: 'linkAttemptsPerNumber',
     subjectHmac: caller.phoneHmac,
   });
@@ -62,7 +62,7 @@ async function ensureLink(
     const message = `The circle has ${targetIds.length} links; the maximum is ${maxLinkCount}`;
     throw new ApiError('circle_full', message);
   }
-  await insertLink(transaction, { ownerId, targetUserId, createdAt: getCurrentTime(context) });
+  await insertLink(transaction, { ownerId, targetUserId });
   await notifyUsers(transaction, [ownerId, targetUserId]);
 }
 

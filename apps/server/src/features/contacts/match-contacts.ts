@@ -12,7 +12,7 @@ export async function matchContacts(
   phoneHashes: string[],
 ): Promise<ContactMatch[]> {
   const distinctHashes = [...new Set(phoneHashes)];
-  await consumeRateLimit(context.database, context.limits, {
+  await consumeRateLimit(context, context.database, {
     limitName: 'phoneHashesPerNumber',
     subjectHmac: caller.phoneHmac,
     unitCount: distinctHashes.length,

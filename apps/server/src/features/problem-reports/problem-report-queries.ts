@@ -4,15 +4,16 @@ import { desc, lte } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/database';
 import { problemReports } from '../../database/schema';
 
+/** Only the date is stored, so `createdAt` is midnight UTC. */
 export type StoredProblemReport = ProblemReport & { createdAt: Date };
 
 /** Returns every report, newest first, without the id of its sender. */
 export function listProblemReports(database: Queryable): Promise<StoredProblemReport[]> {
-  const { id, createdAt, appVersion, osVersion, deviceModel, errorCodes, note } = problemReports;
+  const { id, createdOn, appVersion, osVersion, deviceModel, errorCodes, note } = problemReports;
   return database
-    .select({ id, createdAt, appVersion, osVersion, deviceModel, errorCodes, note })
+    .select({ id, createdAt: createdOn, appVersion, osVersion, deviceModel, errorCodes, note })
     .from(problemReports)
-    .orderBy(desc(createdAt), id);
+    .orderBy(desc(createdOn), id);
 }
 
 /** Returns false if the user has already sent a report with this id. */
@@ -28,5 +29,5 @@ export async function insertProblemReport(
 }
 
 export async function deleteReportsUpTo(database: Queryable, cutoffTime: Date): Promise<void> {
-  await database.delete(problemReports).where(lte(problemReports.createdAt, cutoffTime));
+  await database.delete(problemReports).where(lte(problemReports.createdOn, cutoffTime));
 }

@@ -4,7 +4,7 @@ import {
   buildProblemReport,
   collectOutcomes,
   createUser,
-  START_TIME,
+  START_DATE,
   test,
 } from '../../../../../test/support/server';
 import { listProblemReports } from './problem-report-queries';
@@ -20,7 +20,7 @@ test.for([
   await api.sendProblemReport(report);
 
   expect(await listProblemReports(database.connection)).toEqual([
-    { ...report, createdAt: new Date(START_TIME) },
+    { ...report, createdAt: new Date(START_DATE) },
   ]);
 });
 

@@ -15,11 +15,11 @@ export function submitProblemReport(
   caller: Caller,
   report: ProblemReport,
 ): Promise<void> {
-  const row = { ...report, userId: caller.userId, createdAt: getCurrentTime(context) };
+  const row = { ...report, userId: caller.userId, createdOn: getCurrentTime(context) };
   return runTransaction(context.database, async (transaction) => {
     await lockCaller(transaction, caller);
     if (await insertProblemReport(transaction, row)) {
-      await consumeRateLimit(transaction, context.limits, {
+      await consumeRateLimit(context, transaction, {
         limitName: 'problemReportsPerNumber',
         subjectHmac: caller.phoneHmac,
       });

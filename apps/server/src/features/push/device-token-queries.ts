@@ -1,7 +1,7 @@
-import { and, eq, lte, ne } from 'drizzle-orm';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
 
-import type { Transaction } from '../../database/database';
-import { deviceTokens } from '../../database/schema';
+import type { Queryable, Transaction } from '../../database/database';
+import { deviceTokens, hasRegistrationTime } from '../../database/schema';
 import { acquireAdvisoryLock } from '../../database/transaction';
 
 /** Replaces the user's device token, and takes `pushToken` from any other user who holds it. */
@@ -33,4 +33,18 @@ export async function deleteUnregisteredToken(
   await transaction
     .delete(deviceTokens)
     .where(and(eq(deviceTokens.pushToken, pushToken), lte(deviceTokens.updatedAt, unregisteredAt)));
+}
+
+/**
+ * Reduces the registration times up to `cutoffTime` to dates, because the app registers at every
+ * launch. The exact time matters only while a provider's reply can predate the registration.
+ */
+export async function truncateRegistrationTimes(
+  database: Queryable,
+  cutoffTime: Date,
+): Promise<void> {
+  await database
+    .update(deviceTokens)
+    .set({ updatedAt: sql`date_trunc('day', ${deviceTokens.updatedAt}, 'UTC')` })
+    .where(and(hasRegistrationTime, lte(deviceTokens.updatedAt, cutoffTime)));
 }

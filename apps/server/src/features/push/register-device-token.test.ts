@@ -1,9 +1,11 @@
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@awake-now/protocol';
 import { expect } from 'vitest';
 
 import {
   buildStartRequest,
   createMutualUsers,
   createUser,
+  START_DATE,
   START_TIME,
   test,
 } from '../../../../../test/support/server';
@@ -57,6 +59,39 @@ test.for([
   ],
 ])('%s', async ([, unregisteredAt, expectedPushCount], { server }) => {
   const [sender] = await createMutualUsers(server);
+  server.pushProvider.enqueueResults({ status: 'unregistered', unregisteredAt });
+  await runSession(server, sender);
+
+  await runSession(server, sender);
+
+  expect(server.pushProvider.sentPushes).toHaveLength(expectedPushCount);
+});
+
+test.for([
+  [START_TIME, 55 * MS_PER_MINUTE - 1],
+  [START_DATE, 55 * MS_PER_MINUTE],
+])(
+  'holds the registration time %s after %i ms',
+  async ([expectedTime, delayMs], { server, database }) => {
+    await createUser(server);
+    server.clock.advanceTime(delayMs);
+
+    await server.runExpiryJob();
+
+    expect(await database.queryRows('SELECT updated_at FROM device_tokens')).toEqual([
+      { updated_at: new Date(expectedTime) },
+    ]);
+  },
+);
+
+test.for([
+  ['deletes a token that was unregistered after its truncated registration', MS_PER_MINUTE, 0],
+  ['keeps a token that was unregistered before its truncated registration', -MS_PER_DAY, 1],
+])('%s', async ([, offsetMs, expectedPushCount], { server }) => {
+  const [sender] = await createMutualUsers(server);
+  server.clock.advanceTime(MS_PER_HOUR);
+  await server.runExpiryJob();
+  const unregisteredAt = new Date(Date.parse(START_TIME) + offsetMs);
   server.pushProvider.enqueueResults({ status: 'unregistered', unregisteredAt });
   await runSession(server, sender);
 
