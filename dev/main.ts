@@ -24,7 +24,7 @@ async function startDevEnvironment(): Promise<void> {
     console.log(`Sign-in code for ${formatPhoneNumber(phoneNumber)}: ${verificationCode}`);
   });
 
-  const preview = await startPreviewServer(server.urls, { port: previewPort, isWatching: true });
+  const preview = await startPreviewServer(server.urls, { port: previewPort, isInteractive: true });
   console.log(`Preview  ${preview.previewUrl}  (the first load builds the bundle)`);
   console.log(`API      ${server.urls.apiUrl}`);
   console.log('Press Ctrl-C to stop.');

@@ -7,6 +7,7 @@ import type { DevServerUrls } from '../server/control-protocol';
 import { LOOPBACK_HOST, probePort } from './ports';
 
 const PROJECT_DIRECTORY = new URL('..', import.meta.url);
+const POLYFILL_URL = new URL('promise-polyfill.js', import.meta.url).href;
 const POLL_INTERVAL_MS = 200;
 
 /** Keeps Expo CLI from contacting Expo, downloading DevTools and advertising over Bonjour. */
@@ -19,8 +20,8 @@ const EXPO_ENVIRONMENT = {
 interface PreviewServerOptions {
   /** Defaults to a port that the OS chooses. */
   port?: number;
-  /** Whether source changes reach open pages through Fast Refresh. */
-  isWatching?: boolean;
+  /** Whether Metro watches the source for Fast Refresh and prints its progress. */
+  isInteractive?: boolean;
 }
 
 export interface PreviewServer {
@@ -36,14 +37,15 @@ export async function startPreviewServer(
 ): Promise<PreviewServer> {
   const port = options.port ?? (await probePort(0));
   const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const metro = spawn(process.execPath, [expoCliPath, 'start', '--localhost', `--port=${port}`], {
+  const expoArguments = [expoCliPath, 'start', '--localhost', `--port=${port}`];
+  const metro = spawn(process.execPath, ['--import', POLYFILL_URL, ...expoArguments], {
     cwd: PROJECT_DIRECTORY,
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', options.isInteractive ? 'inherit' : 'ignore', 'inherit'],
     env: {
       ...process.env,
       ...EXPO_ENVIRONMENT,
       NODE_ENV: 'development',
-      CI: String(!options.isWatching),
+      CI: String(!options.isInteractive),
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_CONTROL_URL: controlUrl,
     },

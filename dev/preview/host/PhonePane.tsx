@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import type { SeedPerson } from '../../seed/seed-people';
 import type { ServerState } from '../../server/control-protocol';
 import { FRAME_PATH } from '../frame/frame-api';
+import { AccountHeading } from './AccountHeading';
 import { PhoneRecords } from './PhoneRecords';
 import { PhoneSwitches } from './PhoneSwitches';
 import { useFramePhone } from './use-frame-phone';
@@ -28,11 +29,7 @@ export function PhonePane({ owner, platform, serverState }: PhonePaneProps): Rea
     <section className="pane" aria-label={title}>
       <iframe ref={frameRef} src={FRAME_PATH} title={title} />
       <aside>
-        <hgroup>
-          <h2>{owner.name}</h2>
-          <p>{owner.savedNumber}</p>
-          <p>{phone?.deviceInfo.deviceModel}</p>
-        </hgroup>
+        {phone && <AccountHeading phone={phone} />}
         {errorMessage && <p role="alert">{errorMessage}</p>}
         <div className="actions">
           <button disabled={!phone} onClick={restartApp}>
