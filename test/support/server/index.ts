@@ -1,5 +1,6 @@
 export * from './fixtures';
 export * from './interleave';
+export * from './jobs';
 export * from './openapi';
 export * from './polls';
 export * from './requests';

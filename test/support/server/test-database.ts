@@ -17,26 +17,30 @@ export async function connectTestDatabase(databaseUrl: string) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query(`ALTER DATABASE ${client.database} SET synchronous_commit = off`);
+  await client.query("SET TIME ZONE 'UTC'");
 
   async function queryRows(statement: string, values?: unknown[]) {
     const { rows } = await client.query(statement, values);
     return rows;
   }
 
-  /** Returns the names of the tables, pg-boss's included, that contain `text` in any column. */
-  async function findTablesContaining(text: string) {
+  /** Returns every row outside PostgreSQL's own catalogs as JSON, with `bytea` in hexadecimal. */
+  async function dumpRows() {
     const tables = await queryRows(
       `SELECT format('%I.%I', schemaname, tablename) AS name
-       FROM pg_tables WHERE schemaname IN ('public', 'pgboss') ORDER BY name`,
+       FROM pg_tables WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`,
     );
-    const tableNames: string[] = [];
-    for (const { name } of tables) {
-      const statement = `SELECT FROM ${name} AS entry WHERE strpos(entry::text, $1) > 0`;
-      if ((await queryRows(statement, [text])).length > 0) {
-        tableNames.push(name);
-      }
-    }
-    return tableNames;
+    const selections = tables.map(
+      ({ name }) =>
+        `SELECT '${name}' AS "tableName", to_json(entry)::text AS json FROM ${name} entry`,
+    );
+    return queryRows(`${selections.join(' UNION ALL ')} ORDER BY "tableName", json`);
+  }
+
+  /** Returns the names of the tables, pg-boss's included, that contain `text` in any column. */
+  async function findTablesContaining(text: string) {
+    const matchingRows = (await dumpRows()).filter(({ json }) => json.includes(text));
+    return [...new Set(matchingRows.map(({ tableName }) => tableName))];
   }
 
   return {
@@ -44,6 +48,7 @@ export async function connectTestDatabase(databaseUrl: string) {
     /** For the server's query functions. */
     connection: drizzle(client),
     queryRows,
+    dumpRows,
     findTablesContaining,
     deleteAllRows: () => client.query(ROOT_TABLES.map((name) => `DELETE FROM ${name}`).join(';')),
     disconnect: () => client.end(),

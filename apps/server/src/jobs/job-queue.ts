@@ -9,6 +9,8 @@ const MAX_CONNECTION_COUNT = 4;
 const STOP_TIMEOUT_MS = 15_000;
 /** How often pg-boss looks for the jobs of a process that has died. */
 const SUPERVISE_INTERVAL_SECONDS = 5;
+/** How often pg-boss deletes the finished jobs that are past their queue's `deleteAfterSeconds`. */
+const MAINTENANCE_INTERVAL_SECONDS = 60;
 
 export function createJobQueue({ databaseUrl, logger }: ServerDependencies): PgBoss {
   const jobQueue = new PgBoss({
@@ -17,6 +19,7 @@ export function createJobQueue({ databaseUrl, logger }: ServerDependencies): PgB
     useListenNotify: true,
     superviseIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
     monitorIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
     registerInstance: false,
   });
   jobQueue.on('error', (error) => logger.error(describeError(error), 'Job queue operation failed'));

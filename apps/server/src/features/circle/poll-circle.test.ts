@@ -46,6 +46,23 @@ test('responds with 204 when the timeout elapses', async ({ startServer }) => {
   expect(await poll.response).toMatchObject({ status: 204, body: undefined });
 });
 
+test('varies the timeout between polls', async ({ startServer }) => {
+  // No other timer in the process is this long.
+  const limits = { minPollTimeoutMs: 100_000_000, maxPollTimeoutMs: 200_000_000 };
+  const server = await startServer({ limits });
+  const users = await createUsers(server, 3);
+  const timerSpy = vi.spyOn(globalThis, 'setTimeout');
+
+  for (const user of users) {
+    await openPoll(server, user);
+  }
+
+  const timeoutsMs = timerSpy.mock.calls
+    .map(([, delayMs]) => delayMs)
+    .filter((delayMs) => delayMs >= limits.minPollTimeoutMs && delayMs <= limits.maxPollTimeoutMs);
+  expect(new Set(timeoutsMs).size).toBeGreaterThan(1);
+});
+
 test("completes with a member's new session", async ({ server }) => {
   const [user, member] = await createMutualUsers(server);
   const poll = await openPoll(server, user);

@@ -18,6 +18,9 @@ const JOB_RETRY_DELAY_SECONDS = 5;
 const QUEUE_OPTIONS = {
   notify: true,
   heartbeatSeconds: 10,
+  // A retry replaces the job's row, so a concurrent `deletePushJobs` can miss it. By default that
+  // row, which holds the session's start time, would then be kept for a week.
+  deleteAfterSeconds: 600,
   retryDelay: JOB_RETRY_DELAY_SECONDS,
   retryLimit: MAX_SESSION_DURATION_SECONDS / JOB_RETRY_DELAY_SECONDS,
 };

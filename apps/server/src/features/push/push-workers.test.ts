@@ -4,6 +4,7 @@ import {
   buildStartRequest,
   createMutualUsers,
   createUser,
+  enqueueExpiryJob,
   linkMutually,
   test,
 } from '../../../../../test/support/server';
@@ -77,7 +78,7 @@ test('expires sessions when the scheduled job runs', async ({ startServer, datab
   server.clock.setTime(Date.parse(session.endsAt));
   await server.startJobs();
 
-  await database.queryRows("INSERT INTO pgboss.job (name) VALUES ('expiry')");
+  await enqueueExpiryJob(database);
 
   await expect
     .poll(() => database.queryRows('SELECT state FROM awake_sessions'))
