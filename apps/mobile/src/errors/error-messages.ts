@@ -30,7 +30,7 @@ const MESSAGES: Record<ErrorCode, string> = {
 };
 
 /** Returns `error` in the user's words. */
-export function getErrorMessage(error: Error): string {
+export function getErrorMessage(error: unknown): string {
   if (!(error instanceof AppError)) {
     return GENERAL_MESSAGE;
   }

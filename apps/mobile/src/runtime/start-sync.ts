@@ -35,6 +35,7 @@ export function startSync(services: UserServices, dependencies: AppDependencies)
     serverClock.stopTicking();
     circle.stopPolling();
     notifications.setOpenedSessionId(null);
+    awakeSession.refusalStore.setState({ error: null });
   }
 
   const subscriptions = [

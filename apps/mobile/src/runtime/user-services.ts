@@ -46,6 +46,19 @@ interface UserServicesOptions {
 
 /** Builds the services from the local database. It makes no request. */
 export async function openUserServices(options: UserServicesOptions): Promise<UserServices> {
+  try {
+    return await loadUserServices(options);
+  } catch (error) {
+    if (options.signal.aborted || getErrorCode(error) !== 'unexpected_error') {
+      throw error;
+    }
+    // An unreadable database would fail every launch. The next sync rebuilds it.
+    await options.dependencies.databaseProvider.deleteDatabase();
+    return loadUserServices(options);
+  }
+}
+
+async function loadUserServices(options: UserServicesOptions): Promise<UserServices> {
   const { dependencies, account, errorLog, signal } = options;
   const { clock, contactsProvider, deviceInfo, generateUuid, pushChannel } = dependencies;
   const scope = { signal, recordError: errorLog.recordError };

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,6 +27,8 @@ export function Confirmation({
   children,
 }: ConfirmationProps): ReactElement {
   useAnnouncement(title);
+  // The sheet stays open during the action, so that a failure is seen.
+  usePreventRemove(confirmButton.isBusy ?? false, () => undefined);
   return (
     <>
       <Heading title={title} description={description} />

@@ -5,6 +5,7 @@ import { Medallion } from './art/Medallion';
 import { Heading } from './Heading';
 import type { Glyph } from './Icon';
 import { spacing } from './theme';
+import { useAnnouncement } from './use-announcement';
 import { useLayoutMode } from './use-layout-mode';
 
 interface EmptyStateProps {
@@ -25,6 +26,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { isShort } = useLayoutMode();
+  useAnnouncement(title);
   return (
     <View style={[styles.emptyState, !isShort && !isCompact && styles.lowered]}>
       <Medallion glyph={glyph} />

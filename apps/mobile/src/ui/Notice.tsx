@@ -5,15 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { LinkRow, Row, type RowProps } from './Row';
 import { colors, radii, spacing } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps extends Pick<RowProps, 'title' | 'description' | 'glyph' | 'onPress'> {
+  isAnnounced?: boolean;
   onDismiss?: () => void;
   /** Actions, shown below the text. */
   children?: ReactElement | ReactElement[];
 }
 
 /** A banner in a list. */
-export function Notice({ onDismiss, children, ...rowProps }: NoticeProps): ReactElement {
+export function Notice({
+  isAnnounced = false,
+  onDismiss,
+  children,
+  ...rowProps
+}: NoticeProps): ReactElement {
+  useAnnouncement(isAnnounced ? rowProps.title : null);
   return (
     <View style={styles.notice}>
       <View style={styles.header}>

@@ -18,7 +18,7 @@ export function ContactList({ people }: { people: readonly Person[] }): ReactEle
   const [query, setQuery] = useState('');
   const results = useContactSearch(people, query);
   const getRelationship = useRelationships();
-  const isCircleFull = (useCircle()?.members.length ?? 0) >= LIMITS.maxLinkCount;
+  const isCircleFull = (useCircle().members?.length ?? 0) >= LIMITS.maxLinkCount;
   return (
     <SearchScreen
       searchLabel="Search contacts"

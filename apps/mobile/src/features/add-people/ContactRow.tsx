@@ -68,7 +68,7 @@ function MatchedRow({ name, contact, relationship, isCircleFull }: MatchedRowPro
           accessibilityLabel={`Add ${name}`}
           isBusy={addLink.isPending}
           isDisabled={isCircleFull}
-          onPress={() => addLink.mutate(contact.phoneHash)}
+          onPress={() => addLink.mutate(contact)}
         />
       }
       message={<ErrorMessage error={addLink.error} />}

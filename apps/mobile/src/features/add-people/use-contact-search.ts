@@ -6,6 +6,7 @@ import { useContactDirectory } from '../contacts/contacts-context';
 import { searchPeople } from '../contacts/search-people';
 
 const REMATCH_DEBOUNCE_MS = 400;
+const REMATCH_INTERVAL_MS = 5000;
 const REMATCH_RESULT_COUNT = 20;
 
 export interface ContactSearchResults {
@@ -22,9 +23,11 @@ export function useContactSearch(people: readonly Person[], query: string): Cont
   const results = searchPeople(people, deferredQuery);
 
   useEffect(() => {
-    const timer = setTimeout(() => {
+    function rematchResults(): void {
       rematchPeople(results.slice(0, REMATCH_RESULT_COUNT)).catch(recordError);
-    }, REMATCH_DEBOUNCE_MS);
+      timer = setTimeout(rematchResults, REMATCH_INTERVAL_MS);
+    }
+    let timer = setTimeout(rematchResults, REMATCH_DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [results, rematchPeople, recordError]);
 

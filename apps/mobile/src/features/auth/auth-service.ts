@@ -8,6 +8,7 @@ export type SignOutReason = 'signedOut' | 'accountDeleted' | 'tokenRevoked';
 
 interface AuthState {
   account: Account | null;
+  /** Why the account was cleared or, while signed in, would be. Null on a signed-out launch. */
   signOutReason: SignOutReason | null;
 }
 
@@ -17,10 +18,10 @@ export interface AuthService {
   signIn: (identity: Omit<Account, 'pepper' | 'hasCompletedOnboarding'>) => Promise<void>;
   completeOnboarding: (account: Account) => Promise<void>;
   /**
-   * Sets the reason that the next `clearAccount` reports. A sign-out or deletion revokes the auth
-   * token, and another request may learn of that before the one that caused it returns.
+   * A sign-out or deletion calls this first, because another request may find the auth token
+   * revoked before the one that revoked it returns.
    */
-  setExpectedSignOutReason: (reason: SignOutReason | null) => void;
+  setSignOutReason: (reason: SignOutReason) => void;
   /** Wipes all local data, unless `authToken` belongs to an earlier sign-in. */
   clearAccount: (authToken: string) => Promise<void>;
 }
@@ -42,11 +43,14 @@ export async function openAuthService({
     await databaseProvider.deleteDatabase();
   }
   const store = createStore<AuthState>(() => ({ account: storedAccount, signOutReason: null }));
-  let expectedSignOutReason: SignOutReason | null = null;
+
+  function isCurrentToken(authToken: string): boolean {
+    return store.getState().account?.authToken === authToken;
+  }
 
   async function setAccount(account: Account): Promise<void> {
     await saveAccount(secureStorage, account);
-    store.setState({ account, signOutReason: null });
+    store.setState({ account, signOutReason: 'tokenRevoked' });
   }
 
   return {
@@ -56,13 +60,15 @@ export async function openAuthService({
       const pepper = await api.getPepper();
       await setAccount({ ...identity, pepper, hasCompletedOnboarding: false });
     },
-    completeOnboarding: (account) => setAccount({ ...account, hasCompletedOnboarding: true }),
-    setExpectedSignOutReason: (reason) => {
-      expectedSignOutReason = reason;
+    completeOnboarding: async (account) => {
+      if (isCurrentToken(account.authToken)) {
+        await setAccount({ ...account, hasCompletedOnboarding: true });
+      }
     },
+    setSignOutReason: (signOutReason) => store.setState({ signOutReason }),
     clearAccount: async (authToken) => {
-      if (store.getState().account?.authToken === authToken) {
-        store.setState({ account: null, signOutReason: expectedSignOutReason ?? 'tokenRevoked' });
+      if (isCurrentToken(authToken)) {
+        store.setState({ account: null });
         await Promise.all([deleteStoredAccount(secureStorage), databaseProvider.deleteDatabase()]);
       }
     },

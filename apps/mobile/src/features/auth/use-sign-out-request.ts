@@ -1,7 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
+import { getErrorCode } from '../../errors/app-error';
 import { useAccount, useAuthService } from './auth-context';
 import type { SignOutReason } from './auth-service';
 
@@ -14,18 +14,30 @@ export function useSignOutRequest(
   sendRequest: () => Promise<void>,
 ): UseMutationResult<void, Error, void> {
   const { authToken } = useAccount();
-  const { setExpectedSignOutReason, clearAccount } = useAuthService();
-  const request = useMutation({
+  const auth = useAuthService();
+  const attemptCountRef = useRef(0);
+
+  useEffect(
+    () => () => {
+      if (auth.store.getState().account) {
+        auth.setSignOutReason('tokenRevoked');
+      }
+    },
+    [auth],
+  );
+
+  return useMutation({
     mutationFn: async () => {
-      setExpectedSignOutReason(reason);
+      attemptCountRef.current += 1;
+      auth.setSignOutReason(reason);
       await sendRequest();
-      await clearAccount(authToken);
+      await auth.clearAccount(authToken);
+    },
+    onError: (error) => {
+      // The token was revoked before the first attempt, so the request had no effect.
+      if (attemptCountRef.current === 1 && getErrorCode(error) === 'invalid_auth_token') {
+        auth.setSignOutReason('tokenRevoked');
+      }
     },
   });
-
-  // The sheet stays open while the request is pending, so that a failure is seen.
-  usePreventRemove(request.isPending, () => undefined);
-  useEffect(() => () => setExpectedSignOutReason(null), [setExpectedSignOutReason]);
-
-  return request;
 }

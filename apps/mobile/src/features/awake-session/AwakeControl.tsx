@@ -9,6 +9,7 @@ import { ErrorMessage } from '../../ui/Message';
 import { MotionView } from '../../ui/MotionView';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useConnectionStatus } from '../circle/circle-context';
 import { useAwakeSessionService, useOwnStatus } from './awake-session-context';
 import { Countdown } from './Countdown';
@@ -26,6 +27,7 @@ export function AwakeControl(): ReactElement {
   const status = useOwnStatus();
   const hint = getHint(status, useConnectionStatus() === 'offline');
   const { session, isConfirmed } = status;
+  useAnnouncement(!session && !isConfirmed ? 'Ending your status' : null);
   return (
     <View style={styles.control}>
       <View style={styles.centered}>

@@ -10,7 +10,7 @@ export const [AwakeSessionContext, useAwakeSessionService] =
   createRequiredContext<AwakeSessionService>('AwakeSession');
 
 export function useOwnStatus(): OwnStatus {
-  const confirmedSession = useCircle()?.ownSession ?? null;
+  const confirmedSession = useCircle().ownSession;
   const pendingActions = useStore(useAwakeSessionService().pendingActionStore);
   return useServerTime((timeMs) => resolveOwnStatus(confirmedSession, pendingActions, timeMs));
 }

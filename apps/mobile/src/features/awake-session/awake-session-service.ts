@@ -103,7 +103,7 @@ export async function openAwakeSessionService({
   }
 
   function getConfirmedSession(): AwakeSession | null {
-    return circle.circleStore.getState()?.ownSession ?? null;
+    return circle.circleStore.getState().ownSession;
   }
 
   function getOwnSession(): AwakeSession | null {

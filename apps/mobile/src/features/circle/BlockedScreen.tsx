@@ -11,9 +11,9 @@ import { Screen } from '../../ui/Screen';
 import { SkeletonCard } from '../../ui/SkeletonCard';
 import { Text } from '../../ui/Text';
 import { useContacts } from '../contacts/contacts-context';
-import { UNKNOWN_CONTACT_TEXT } from './named-members';
 import { PersonRow } from './PersonRow';
 import { useBlockedUserIds, useUnblockUser } from './use-blocks';
+import { useMissingNameText } from './use-missing-name-text';
 
 export function BlockedScreen(): ReactElement {
   return (
@@ -65,6 +65,7 @@ function BlockedList(): ReactElement {
 function BlockedRow({ userId }: { userId: string }): ReactElement {
   const name = useContacts((state) => state.contactsByUserId.get(userId)?.displayName);
   const unblock = useUnblockUser(userId);
+  const missingNameText = useMissingNameText();
   return (
     <PersonRow
       name={name}
@@ -73,7 +74,7 @@ function BlockedRow({ userId }: { userId: string }): ReactElement {
           variant="secondary"
           size="small"
           label="Unblock"
-          accessibilityLabel={`Unblock ${name ?? UNKNOWN_CONTACT_TEXT}`}
+          accessibilityLabel={`Unblock ${name ?? missingNameText}`}
           isBusy={unblock.isPending}
           onPress={unblock.mutate}
         />

@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 import { spacing, type ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useLayoutMode } from '../../ui/use-layout-mode';
-import { UNKNOWN_CONTACT_TEXT } from './named-members';
+import { useMissingNameText } from './use-missing-name-text';
 
 interface PersonRowProps {
   /** Undefined for someone who is not in the address book. */
@@ -27,6 +27,7 @@ interface PersonRowProps {
 export function PersonRow({ userId, action, message, ...summary }: PersonRowProps): ReactElement {
   const navigation = useNavigation();
   const { hasLargeText } = useLayoutMode();
+  const missingNameText = useMissingNameText();
   const summaryStyle = [styles.summary, !hasLargeText && styles.flexible];
 
   function openFriendDetail(): void {
@@ -45,7 +46,7 @@ export function PersonRow({ userId, action, message, ...summary }: PersonRowProp
           </View>
         ) : (
           <Touchable
-            aria-label={[summary.name ?? UNKNOWN_CONTACT_TEXT, summary.status]
+            aria-label={[summary.name ?? missingNameText, summary.status]
               .filter(Boolean)
               .join(', ')}
             onPress={openFriendDetail}
@@ -70,12 +71,13 @@ function PersonSummary({
   isAwake = false,
 }: PersonRowProps): ReactElement {
   const { isNarrow } = useLayoutMode();
+  const missingNameText = useMissingNameText();
   return (
     <>
       {!isNarrow && <Avatar name={name} isHighlighted={isAwake} />}
       <View style={styles.flexible}>
         {name === undefined ? (
-          <Text>{UNKNOWN_CONTACT_TEXT}</Text>
+          <Text>{missingNameText}</Text>
         ) : (
           <Text variant={isAwake ? 'name' : 'bodyLarge'}>{name}</Text>
         )}

@@ -5,8 +5,8 @@ import type { Circle, CircleService, ConnectionStatus } from './circle-service';
 
 export const [CircleContext, useCircleService] = createRequiredContext<CircleService>('Circle');
 
-/** Returns the cached circle, whose sessions may have expired, or null before the first read. */
-export function useCircle(): Circle | null {
+/** Returns the cached circle, whose sessions may have expired. */
+export function useCircle(): Circle {
   return useStore(useCircleService().circleStore);
 }
 

@@ -14,20 +14,25 @@ import type { LocalDatabase } from '../../platform/database-provider';
 import type { TaskScope } from '../../state/retrying-task';
 import { startCirclePoll } from './poll-circle';
 
-export type Circle = Pick<CircleResponse, 'ownSession' | 'members'>;
+export interface Circle {
+  ownSession: AwakeSession | null;
+  /** Null until the circle has been read once. */
+  members: CircleMember[] | null;
+}
 
 /** `connecting` until the first request since the app came to the foreground has an outcome. */
 export type ConnectionStatus = 'connecting' | 'live' | 'offline';
 
-const STORED_CIRCLE: StoredValue<Circle | null> = {
+const STORED_CIRCLE: StoredValue<Circle> = {
   key: 'circle_cache',
-  schema: circleResponseSchema.pick({ ownSession: true, members: true }).nullable(),
-  defaultValue: null,
+  schema: circleResponseSchema
+    .pick({ ownSession: true })
+    .extend({ members: circleResponseSchema.shape.members.nullable() }),
+  defaultValue: { ownSession: null, members: null },
 };
 
 export interface CircleService {
-  /** Null until the circle has been read once. */
-  circleStore: PersistentStore<Circle | null>;
+  circleStore: PersistentStore<Circle>;
   connectionStore: StoreApi<ConnectionStatus>;
   /** Replaces any poll in flight with a fresh read. */
   startPolling: () => void;
@@ -81,19 +86,28 @@ export async function openCircleService({
 
   /** Restarts the poll, because a reply that predates the write would undo it on screen. */
   function applyConfirmedWrite(change: Partial<Circle>): void {
-    const circle = { ownSession: null, members: [], ...circleStore.getState(), ...change };
-    circleStore.saveState(circle).catch(scope.recordError);
+    circleStore.saveState({ ...circleStore.getState(), ...change }).catch(scope.recordError);
     if (pollController) {
       startPolling();
     }
   }
 
-  function getMembers(): CircleMember[] {
-    return circleStore.getState()?.members ?? [];
+  function updateMembers(update: (members: CircleMember[]) => CircleMember[]): void {
+    const { members } = circleStore.getState();
+    applyConfirmedWrite({ members: members && update(members) });
+  }
+
+  /** The poll may have reported the member already, and with more detail. */
+  function addMember(userId: string): void {
+    updateMembers((members) =>
+      members.some((member) => member.userId === userId)
+        ? members
+        : [...members, { userId, isMutual: false, session: null }],
+    );
   }
 
   function removeMember(userId: string): void {
-    applyConfirmedWrite({ members: getMembers().filter((member) => member.userId !== userId) });
+    updateMembers((members) => members.filter((member) => member.userId !== userId));
   }
 
   return {
@@ -104,10 +118,7 @@ export async function openCircleService({
     setOwnSession: (ownSession) => applyConfirmedWrite({ ownSession }),
     addLink: async (phoneHash) => {
       const userId = await api.addLink(phoneHash);
-      const members = getMembers();
-      if (!members.some((member) => member.userId === userId)) {
-        applyConfirmedWrite({ members: [...members, { userId, isMutual: false, session: null }] });
-      }
+      addMember(userId);
       return userId;
     },
     removeLink: async (userId) => {

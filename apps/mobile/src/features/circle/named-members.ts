@@ -15,8 +15,6 @@ interface MemberGroups {
   waiting: NamedMember[];
 }
 
-export const UNKNOWN_CONTACT_TEXT = 'Number not in your contacts';
-
 export function groupMembers(members: NamedMember[]): MemberGroups {
   const sortedMembers = [...members].sort(
     (left, right) => getStartTimeMs(right) - getStartTimeMs(left) || compareByName(left, right),

@@ -8,15 +8,19 @@ import {
 
 import { useApi } from '../../api/api-context';
 import { useContactDirectory } from '../contacts/contacts-context';
-import { useCircleService } from './circle-context';
+import { useCircleService, useConnectionStatus } from './circle-context';
 
 const QUERY_KEY = ['blockedUserIds'];
+const RETRY_INTERVAL_MS = 5000;
 
 export function useBlockedUserIds(): UseQueryResult<string[]> {
   const api = useApi();
+  const isLive = useConnectionStatus() === 'live';
   return useQuery({
     queryKey: QUERY_KEY,
     queryFn: async () => (await api.listBlocks()).map(({ userId }) => userId),
+    refetchInterval: ({ state }) =>
+      isLive && state.status === 'error' ? RETRY_INTERVAL_MS : false,
   });
 }
 

@@ -10,16 +10,19 @@ interface Call {
   undialedNumber: string | null;
 }
 
-export function useCall(): Call {
+export function useCall(onDialerOpened?: () => void): Call {
   const { dialer } = useDependencies();
   const { recordError } = useErrorLog();
   const [undialedNumber, setUndialedNumber] = useState<string | null>(null);
   return {
     undialedNumber,
     callContact: ({ dialNumber }) => {
-      dialer
-        .dialNumber(dialNumber)
-        .then((hasOpened) => setUndialedNumber(hasOpened ? null : dialNumber), recordError);
+      dialer.dialNumber(dialNumber).then((hasOpened) => {
+        setUndialedNumber(hasOpened ? null : dialNumber);
+        if (hasOpened) {
+          onDialerOpened?.();
+        }
+      }, recordError);
     },
   };
 }

@@ -12,7 +12,7 @@ export const RELATIONSHIP_LABELS: Record<Relationship, string> = {
 
 /** Returns a function that gives the user's relationship to another user of the app. */
 export function useRelationships(): (userId: string) => Relationship {
-  const members = useCircle()?.members;
+  const { members } = useCircle();
   const { data: blockedUserIds } = useBlockedUserIds();
   return (userId) => {
     const member = members?.find((candidate) => candidate.userId === userId);

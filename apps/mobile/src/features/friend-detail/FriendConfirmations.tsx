@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { Confirmation } from '../../ui/Confirmation';
 import { ErrorMessage } from '../../ui/Message';
@@ -21,7 +21,8 @@ function getName({ contact }: FriendDetail): string {
 }
 
 export function CallConfirmation({ friend, onCancel }: FriendConfirmationProps): ReactElement {
-  const { callContact, undialedNumber } = useCall();
+  const navigation = useNavigation();
+  const { callContact, undialedNumber } = useCall(() => navigation.goBack());
 
   function callFriend(): void {
     if (friend.contact) {
@@ -93,6 +94,13 @@ function DestructiveConfirmation({
   ...confirmationProps
 }: DestructiveConfirmationProps): ReactElement {
   const navigation = useNavigation();
+
+  useEffect(() => {
+    if (mutation.isSuccess) {
+      navigation.goBack();
+    }
+  }, [mutation.isSuccess, navigation]);
+
   return (
     <Confirmation
       {...confirmationProps}
@@ -101,7 +109,7 @@ function DestructiveConfirmation({
         label,
         busyLabel,
         isBusy: mutation.isPending,
-        onPress: () => mutation.mutate(undefined, { onSuccess: () => navigation.goBack() }),
+        onPress: mutation.mutate,
       }}
       cancelLabel="Cancel"
     >

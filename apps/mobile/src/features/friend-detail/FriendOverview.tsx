@@ -6,8 +6,8 @@ import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { Heading } from '../../ui/Heading';
 import { Row } from '../../ui/Row';
-import { UNKNOWN_CONTACT_TEXT } from '../circle/named-members';
 import { useAwakeText } from '../circle/use-awake-text';
+import { useMissingNameText } from '../circle/use-missing-name-text';
 import { RELATIONSHIP_LABELS } from '../circle/use-relationships';
 import type { ConfirmationKind, FriendDetail } from './friend-detail';
 import { MainAction } from './MainAction';
@@ -23,12 +23,13 @@ export function FriendOverview({
 }: FriendOverviewProps): ReactElement {
   const { contact, relationship, session } = friend;
   const awakeText = useAwakeText(session);
+  const missingNameText = useMissingNameText();
   return (
     <>
       <Avatar name={contact?.displayName} isHighlighted={session !== null} isLarge />
       <Heading
         size={contact ? 'large' : 'regular'}
-        title={contact?.displayName ?? UNKNOWN_CONTACT_TEXT}
+        title={contact?.displayName ?? missingNameText}
         description={awakeText ?? RELATIONSHIP_LABELS[relationship]}
         isCentered
       />

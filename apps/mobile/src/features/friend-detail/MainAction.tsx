@@ -55,7 +55,7 @@ export function MainAction({ friend, onConfirmCall }: MainActionProps): ReactEle
           label="Add to circle"
           busyLabel="Adding"
           isBusy={addLink.isPending}
-          onPress={() => addLink.mutate(contact.phoneHash)}
+          onPress={() => addLink.mutate(contact)}
         />
       </>
     );

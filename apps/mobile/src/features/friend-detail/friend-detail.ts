@@ -18,7 +18,7 @@ export interface FriendDetail {
 
 export function useFriendDetail(userId: string): FriendDetail {
   const getRelationship = useRelationships();
-  const member = useNamedMembers().find((candidate) => candidate.userId === userId);
+  const member = useNamedMembers()?.find((candidate) => candidate.userId === userId);
   const contact = useContacts((state) => state.contactsByUserId.get(userId));
   return {
     userId,

@@ -23,7 +23,7 @@ import type { HomeNoticeName } from './home-items';
 export function HomeNotice({ name }: { name: HomeNoticeName }): ReactElement {
   switch (name) {
     case 'offline':
-      return <Notice glyph={CloudOff} title="Offline — status may be stale" />;
+      return <Notice glyph={CloudOff} title="Offline — status may be stale" isAnnounced />;
     case 'staleNotification':
       return <StaleNotificationNotice />;
     case 'contactsRevoked':
@@ -65,6 +65,7 @@ function StaleNotificationNotice(): ReactElement {
       glyph={Moon}
       title="They’re no longer up"
       description="That note was from earlier."
+      isAnnounced
       onDismiss={() => setOpenedSessionId(null)}
     />
   );

@@ -26,7 +26,7 @@ export function JoinedInviteeNotice({ contact }: { contact: MatchedContact }): R
         label="Add"
         accessibilityLabel={`Add ${contact.displayName}`}
         isBusy={addLink.isPending}
-        onPress={() => addLink.mutate(contact.phoneHash)}
+        onPress={() => addLink.mutate(contact)}
       />
     </Notice>
   );

@@ -1,4 +1,4 @@
-import { useCircle, useConnectionStatus } from '../circle/circle-context';
+import { useConnectionStatus } from '../circle/circle-context';
 import { useNamedMembers } from '../circle/use-named-members';
 import { hasContactsAccess } from '../contacts/contacts-access';
 import { useContacts } from '../contacts/contacts-context';
@@ -10,7 +10,6 @@ import { useSettings } from '../settings/settings-context';
 import { buildHomeItems, type HomeItem } from './home-items';
 
 export function useHomeItems(): HomeItem[] {
-  const hasCircle = useCircle() !== null;
   const members = useNamedMembers();
   const joinedInvitees = useContacts((state) => state.joinedInvitees);
   const contactsPermission = useContacts((state) => state.permission);
@@ -19,7 +18,7 @@ export function useHomeItems(): HomeItem[] {
   const isNotificationPermissionMissing = useIsNotificationPermissionMissing();
   const hasSeenDoNotDisturbGuide = useSettings((state) => state.hasSeenDoNotDisturbGuide);
   return buildHomeItems({
-    members: hasCircle ? members : null,
+    members,
     joinedInvitees,
     connectionStatus,
     openedSessionId,

@@ -45,7 +45,7 @@ export function WelcomeScreen(): ReactElement {
       footer={<Button label="Continue" onPress={() => navigation.navigate('PhoneSignIn')} />}
     >
       <View style={styles.introduction}>
-        {notice && <Notice {...notice} />}
+        {notice && <Notice {...notice} isAnnounced />}
         <Street hasSky={!isShort && !hasLargeText && !notice} hasLitWindows />
         <Heading
           size="large"

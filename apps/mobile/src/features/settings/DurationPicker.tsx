@@ -23,12 +23,12 @@ export function DurationPicker({
   onSelect,
 }: DurationPickerProps): ReactElement {
   const navigation = useNavigation();
-  const { setDefaultDuration } = useSettingsService();
+  const { changeSettings } = useSettingsService();
   const defaultDuration = useDefaultDuration();
 
   function selectDuration(durationMinutes: DurationMinutes): void {
     onSelect?.(durationMinutes);
-    setDefaultDuration(durationMinutes);
+    changeSettings({ defaultDurationMinutes: durationMinutes });
     navigation.goBack();
   }
 

@@ -11,13 +11,14 @@ import { QuietHoursTimes } from './QuietHoursTimes';
 import { useQuietHours } from './use-quiet-hours';
 
 export function QuietHoursSetting(): ReactElement {
-  const { quietHours, hasEqualTimes, saveError, changeQuietHours, retrySave } = useQuietHours();
+  const { quietHours, hasEqualTimes, isSaving, saveError, changeQuietHours, retrySave } =
+    useQuietHours();
   return (
     <>
       <SwitchRow
         glyph={MoonStar}
         title="Quiet hours"
-        description="No notifications at all"
+        description={isSaving ? 'Saving…' : 'No notifications at all'}
         isOn={quietHours.isEnabled}
         onChange={(isEnabled) => changeQuietHours({ isEnabled })}
       />
@@ -29,7 +30,7 @@ export function QuietHoursSetting(): ReactElement {
           )}
         </View>
       )}
-      {saveError && (
+      {saveError !== null && (
         <View style={styles.block}>
           <Message tone="error" text={`Not saved. ${getErrorMessage(saveError)}`} />
           <Button variant="secondary" size="small" label="Try again" onPress={retrySave} />

@@ -14,6 +14,9 @@ export function useSettings<Value>(selectValue: (state: SettingsState) => Value)
 /** Returns null until the user has chosen a duration. */
 export function useDefaultDuration(): DurationMinutes | null {
   return useSettings(
-    (state) => state.unsentDurationMinutes ?? state.serverSettings?.defaultDurationMinutes ?? null,
+    (state) =>
+      state.unsentPatch?.defaultDurationMinutes ??
+      state.serverSettings?.defaultDurationMinutes ??
+      null,
   );
 }

@@ -1,12 +1,6 @@
-import {
-  durationMinutesSchema,
-  settingsSchema,
-  type DurationMinutes,
-  type QuietHours,
-  type Settings,
-  type SettingsPatch,
-} from '@awake-now/protocol';
+import { settingsPatchSchema, settingsSchema, type SettingsPatch } from '@awake-now/protocol';
 import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '../../api/api-client';
 import { openPersistentStore, type PersistentStore } from '../../database/persistent-store';
@@ -16,10 +10,10 @@ import type { DeviceInfo } from '../../platform/device-info';
 import { createRetryingTask, type TaskScope } from '../../state/retrying-task';
 
 const settingsStateSchema = z.object({
-  /** Null until the server's settings have been read once. */
+  /** Null until they have been read once. An account has one phone, so nothing else changes them. */
   serverSettings: settingsSchema.nullable(),
-  /** A choice that the server has not confirmed: the first "I'm up" must work offline. */
-  unsentDurationMinutes: durationMinutesSchema.nullable(),
+  /** The user's choices that the server has not confirmed. */
+  unsentPatch: settingsPatchSchema.nullable(),
   hasSeenDoNotDisturbGuide: z.boolean(),
 });
 export type SettingsState = z.infer<typeof settingsStateSchema>;
@@ -27,20 +21,17 @@ export type SettingsState = z.infer<typeof settingsStateSchema>;
 const STORED_SETTINGS: StoredValue<SettingsState> = {
   key: 'settings',
   schema: settingsStateSchema,
-  defaultValue: {
-    serverSettings: null,
-    unsentDurationMinutes: null,
-    hasSeenDoNotDisturbGuide: false,
-  },
+  defaultValue: { serverSettings: null, unsentPatch: null, hasSeenDoNotDisturbGuide: false },
 };
 
 export interface SettingsService {
   store: PersistentStore<SettingsState>;
-  /** Reads the settings if the cache is in doubt, and sends a changed time zone or duration. */
+  /** Why `unsentPatch` has not reached the server, or null. */
+  failureStore: StoreApi<{ error: unknown }>;
+  /** Sends the unsent choices and a changed time zone. Makes no request if nothing changed. */
   syncSettings: () => void;
-  setDefaultDuration: (durationMinutes: DurationMinutes) => void;
-  /** Needs the network, because the server enforces quiet hours. */
-  saveQuietHours: (quietHours: QuietHours) => Promise<void>;
+  /** Keeps `patch` on the phone, and retries it until the server confirms. */
+  changeSettings: (patch: SettingsPatch) => void;
   markDoNotDisturbGuideSeen: () => void;
 }
 
@@ -58,54 +49,46 @@ export async function openSettingsService({
   scope,
 }: SettingsServiceOptions): Promise<SettingsService> {
   const store = await openPersistentStore(database, STORED_SETTINGS);
-  // A write whose response was lost, in this launch or the last, leaves the cache out of date.
-  let isCacheCurrent = false;
-  let latestRequest = Promise.resolve();
+  const failureStore = createStore<{ error: unknown }>(() => ({ error: null }));
 
   function updateState(change: Partial<SettingsState>): void {
     store.saveState({ ...store.getState(), ...change }).catch(scope.recordError);
   }
 
-  /** Requests run one at a time, so that the server and the cache both end with the last choice. */
-  function queueRequest(sendRequest: () => Promise<Settings>): Promise<void> {
-    async function cacheResponse(): Promise<void> {
-      isCacheCurrent = false;
-      updateState({ serverSettings: await sendRequest() });
-      isCacheCurrent = true;
+  async function sendUnsentPatch(patch: SettingsPatch): Promise<void> {
+    try {
+      const serverSettings = await api.updateSettings(patch);
+      const { unsentPatch } = store.getState();
+      updateState({ serverSettings, unsentPatch: unsentPatch === patch ? null : unsentPatch });
+      failureStore.setState({ error: null });
+    } catch (error) {
+      failureStore.setState({ error });
+      throw error;
     }
-    latestRequest = latestRequest.then(cacheResponse, cacheResponse);
-    return latestRequest;
-  }
-
-  function sendPatch(patch: SettingsPatch): Promise<void> {
-    return queueRequest(() => api.updateSettings(patch));
   }
 
   const syncSettings = createRetryingTask(async () => {
-    if (!isCacheCurrent) {
-      await queueRequest(api.getSettings);
+    const { serverSettings, unsentPatch } = store.getState();
+    if (unsentPatch) {
+      await sendUnsentPatch(unsentPatch);
+    } else if (!serverSettings) {
+      updateState({ serverSettings: await api.getSettings() });
     }
-    const { serverSettings, unsentDurationMinutes } = store.getState();
-    if (unsentDurationMinutes !== null) {
-      await sendPatch({ defaultDurationMinutes: unsentDurationMinutes });
-      if (store.getState().unsentDurationMinutes === unsentDurationMinutes) {
-        updateState({ unsentDurationMinutes: null });
-      }
-    }
+    // Sent separately, so that a zone that the server refuses cannot hold back the user's choices.
     const timeZone = deviceInfo.getTimeZone();
-    if (timeZone !== serverSettings?.timeZone) {
-      await sendPatch({ timeZone });
+    if (timeZone !== store.getState().serverSettings?.timeZone) {
+      updateState({ serverSettings: await api.updateSettings({ timeZone }) });
     }
   }, scope);
 
   return {
     store,
+    failureStore,
     syncSettings,
-    setDefaultDuration: (durationMinutes) => {
-      updateState({ unsentDurationMinutes: durationMinutes });
+    changeSettings: (patch) => {
+      updateState({ unsentPatch: { ...store.getState().unsentPatch, ...patch } });
       syncSettings();
     },
-    saveQuietHours: (quietHours) => sendPatch({ quietHours }).finally(syncSettings),
     markDoNotDisturbGuideSeen: () => updateState({ hasSeenDoNotDisturbGuide: true }),
   };
 }

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS, type QuietHours } from '@awake-now/protocol';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useSettings, useSettingsService } from './settings-context';
 
@@ -8,37 +8,39 @@ interface QuietHoursForm {
   /** The user's latest choice, whether or not it has been saved. */
   quietHours: QuietHours;
   hasEqualTimes: boolean;
-  saveError: Error | null;
+  isSaving: boolean;
+  /** Null unless saving the latest valid choice failed. */
+  saveError: unknown;
   changeQuietHours: (change: Partial<QuietHours>) => void;
   retrySave: () => void;
 }
 
 export function useQuietHours(): QuietHoursForm {
-  const { saveQuietHours } = useSettingsService();
-  const savedQuietHours = useSettings(
-    ({ serverSettings }) => (serverSettings ?? DEFAULT_SETTINGS).quietHours,
-  );
-  const [draft, setDraft] = useState<QuietHours | null>(null);
-  const save = useMutation({ mutationFn: saveQuietHours });
-  const quietHours = draft ?? savedQuietHours;
-  const hasEqualTimes = quietHours.startTime === quietHours.endTime;
+  const { changeSettings, failureStore, syncSettings } = useSettingsService();
+  const { serverSettings, unsentPatch } = useSettings((state) => state);
+  const { error } = useStore(failureStore);
+  const [invalidDraft, setInvalidDraft] = useState<QuietHours | null>(null);
+  const isUnsent = unsentPatch?.quietHours !== undefined;
+  const validQuietHours =
+    unsentPatch?.quietHours ?? (serverSettings ?? DEFAULT_SETTINGS).quietHours;
+  const quietHours = invalidDraft ?? validQuietHours;
 
   function changeQuietHours(change: Partial<QuietHours>): void {
-    // Switching off must work while the draft's times are invalid.
-    const base = hasEqualTimes && change.isEnabled === false ? savedQuietHours : quietHours;
-    const nextQuietHours = { ...base, ...change };
-    setDraft(nextQuietHours);
-    save.reset();
-    if (nextQuietHours.startTime !== nextQuietHours.endTime) {
-      save.mutate(nextQuietHours, { onSuccess: () => setDraft(null) });
+    // Switching off must work while the draft's times are equal.
+    const choice = { ...(change.isEnabled === false ? validQuietHours : quietHours), ...change };
+    const isValid = choice.startTime !== choice.endTime;
+    setInvalidDraft(isValid ? null : choice);
+    if (isValid) {
+      changeSettings({ quietHours: choice });
     }
   }
 
   return {
     quietHours,
-    hasEqualTimes,
-    saveError: save.error,
+    hasEqualTimes: invalidDraft !== null,
+    isSaving: isUnsent && error === null,
+    saveError: isUnsent ? error : null,
     changeQuietHours,
-    retrySave: () => changeQuietHours({}),
+    retrySave: syncSettings,
   };
 }
