@@ -35,7 +35,7 @@ export function createContactsProvider(): ContactsProvider {
     presentAccessPicker: async () => {
       await Contact.presentAccessPicker();
     },
-    subscribeToChanges: changeCountStore.subscribe,
+    subscribeToChanges: (listener) => changeCountStore.subscribe(() => listener()),
   };
 }
 

@@ -11,5 +11,5 @@ export function createNetworkMonitor(): NetworkMonitor {
   const changeCountStore = createStore(() => 0);
   addNetworkStateListener(() => changeCountStore.setState((changeCount) => changeCount + 1));
 
-  return { subscribeToChanges: changeCountStore.subscribe };
+  return { subscribeToChanges: (listener) => changeCountStore.subscribe(() => listener()) };
 }

@@ -6,10 +6,11 @@ import { PermissionStatus, type PermissionResponse } from 'expo';
  */
 export function mapPermission({
   status,
+  granted,
   canAskAgain,
 }: PermissionResponse): 'undetermined' | 'granted' | 'denied' {
   if (status === PermissionStatus.GRANTED) {
     return 'granted';
   }
-  return canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }

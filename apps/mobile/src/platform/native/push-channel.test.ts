@@ -152,6 +152,15 @@ describe('on Android', () => {
     expect([...channels.keys()]).toEqual(CHANNEL_IDS);
   });
 
+  test('maps a grant with notifications switched off to denied', async () => {
+    const response = { status: 'denied', granted: true, canAskAgain: true };
+    notifications.getPermissionsAsync.mockResolvedValue(response as never);
+
+    const permission = await createPushChannel().getPermission();
+
+    expect(permission).toBe('denied');
+  });
+
   test.each([
     ['NONE', 'denied'],
     ['DEFAULT', 'granted'],
