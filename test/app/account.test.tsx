@@ -1,0 +1,120 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { expect, jest, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { setUpAppHarness } from '../support/app/app-harness';
+import { launchApp } from '../support/app/rendering';
+import { completeSignIn, pressButton } from '../support/app/screen-actions';
+import {
+  createHelenPhone,
+  listRequests,
+  OFFLINE_ERROR_TEXT,
+  openHome,
+  pressButtons,
+  signInOnAnotherPhone,
+  WELCOME_TEXT,
+} from './fixtures';
+
+const DELETED_TEXT = 'Your account is deleted';
+const REVOKED_TEXT = 'You’ve been signed out';
+/** Held, so that the deletion is the only request that can find the auth token invalid. */
+const NON_DELETION_ROUTES = /^(GET|PUT|POST|PATCH) /;
+
+const harness = setUpAppHarness();
+
+/** Returns the keys in secure storage and the tables in the local database. */
+async function listStoredNames(phone) {
+  const database = await phone.databaseProvider.openDatabase();
+  const tables = await database.queryRows('SELECT name FROM sqlite_schema');
+  return [...phone.secureStorage.items.keys(), ...tables.map(({ name }) => name)];
+}
+
+test.each([
+  ['Sign out', 'Sign out'],
+  ['Delete account', 'Delete everything'],
+])('%s wipes the phone', async (rowLabel, confirmLabel) => {
+  const { phone } = await openHome(harness);
+
+  await pressButtons('Settings', rowLabel, confirmLabel);
+
+  await screen.findByText(WELCOME_TEXT);
+  expect(await listStoredNames(phone)).toEqual([]);
+});
+
+test('a sign-out that could not be sent wipes nothing', async () => {
+  const { phone } = await openHome(harness);
+  phone.network.setOnline(false);
+
+  await pressButtons('Settings', 'Sign out', 'Sign out');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(OFFLINE_ERROR_TEXT);
+  expect(await listStoredNames(phone)).toEqual(
+    expect.arrayContaining(['account', 'contact_cache']),
+  );
+});
+
+test('a sync that completes after a sign-out writes nothing back', async () => {
+  const { maya, phone } = await createHelenPhone(harness);
+  let completeRead;
+  const pendingRead = new Promise((resolve) => {
+    completeRead = resolve;
+  });
+  jest.spyOn(phone.contactsProvider, 'readContacts').mockReturnValue(pendingRead);
+  await launchApp(phone);
+  await pressButtons('Settings', 'Sign out', 'Sign out');
+  await screen.findByText(WELCOME_TEXT);
+
+  completeRead([maya.contact]);
+  // Up to its first request, a sync on the fakes runs in microtasks alone.
+  await setImmediate();
+
+  expect(listRequests(phone, 'POST /contacts/match')).toEqual([]);
+  expect(await listStoredNames(phone)).toEqual([]);
+});
+
+test('the circle is restored on the next sign-in', async () => {
+  const { helen } = await openHome(harness);
+  await pressButtons('Settings', 'Sign out', 'Sign out');
+
+  await completeSignIn(harness, helen.phoneNumber);
+
+  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
+});
+
+test('a sign-in on another phone wipes this one, with an explanation', async () => {
+  const { helen, phone } = await openHome(harness);
+
+  await signInOnAnotherPhone(harness, helen);
+
+  expect(await screen.findByText(REVOKED_TEXT)).toBeOnTheScreen();
+  expect(await listStoredNames(phone)).toEqual([]);
+});
+
+test('a retry completes a deletion whose response was lost', async () => {
+  const { phone } = await createHelenPhone(harness);
+  phone.network.holdRequests(NON_DELETION_ROUTES);
+  const restoreRoute = phone.network.dropResponses('DELETE /me');
+  await launchApp(phone);
+  await pressButtons('Settings', 'Delete account', 'Delete everything');
+  await screen.findByText(OFFLINE_ERROR_TEXT);
+  restoreRoute();
+
+  await pressButton('Delete everything');
+
+  expect(await screen.findByText(DELETED_TEXT)).toBeOnTheScreen();
+});
+
+test('does not report a deletion that the server refused', async () => {
+  const announceText = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const { helen, phone } = await createHelenPhone(harness);
+  phone.network.holdRequests(NON_DELETION_ROUTES);
+  await signInOnAnotherPhone(harness, helen);
+  await launchApp(phone);
+
+  await pressButtons('Settings', 'Delete account', 'Delete everything');
+
+  expect(await screen.findByText(REVOKED_TEXT)).toBeOnTheScreen();
+  expect(announceText).not.toHaveBeenCalledWith(expect.stringContaining(DELETED_TEXT));
+});
