@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
-import { useApi } from '../../api/api-context';
+import type { ApiClient } from '../../api/api-client';
 import type { ButtonProps } from '../../ui/Button';
 import { Confirmation } from '../../ui/Confirmation';
 import { ErrorMessage } from '../../ui/Message';
@@ -11,11 +11,10 @@ import type { SignOutReason } from './auth-service';
 import { useSignOutRequest } from './use-sign-out-request';
 
 export function SignOutSheet(): ReactElement {
-  const api = useApi();
   return (
     <SignOutConfirmation
       reason="signedOut"
-      sendRequest={api.signOut}
+      sendRequest={(api) => api.signOut()}
       title="Sign out?"
       description="Your circle will be here when you sign in again. If you’re up, that ends now."
       confirmButton={{ label: 'Sign out', busyLabel: 'Signing out' }}
@@ -25,11 +24,10 @@ export function SignOutSheet(): ReactElement {
 }
 
 export function DeleteAccountSheet(): ReactElement {
-  const api = useApi();
   return (
     <SignOutConfirmation
       reason="accountDeleted"
-      sendRequest={api.deleteAccount}
+      sendRequest={(api) => api.deleteAccount()}
       title="Delete your account?"
       description="Your circle, blocks, settings and reports are erased from our server and this phone. This can’t be undone. Your address book isn’t touched."
       confirmButton={{
@@ -45,7 +43,7 @@ export function DeleteAccountSheet(): ReactElement {
 
 interface SignOutConfirmationProps {
   reason: SignOutReason;
-  sendRequest: () => Promise<void>;
+  sendRequest: (api: ApiClient) => Promise<void>;
   title: string;
   description: string;
   confirmButton: Omit<ButtonProps, 'onPress'>;

@@ -42,7 +42,10 @@ export async function openAuthService({
     // Completes a wipe that a kill interrupted.
     await databaseProvider.deleteDatabase();
   }
-  const store = createStore<AuthState>(() => ({ account: storedAccount, signOutReason: null }));
+  const store = createStore<AuthState>(() => ({
+    account: storedAccount,
+    signOutReason: storedAccount && 'tokenRevoked',
+  }));
 
   function isCurrentToken(authToken: string): boolean {
     return store.getState().account?.authToken === authToken;

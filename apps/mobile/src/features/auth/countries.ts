@@ -1,5 +1,6 @@
 import { listRegions, type Region } from '@awake-now/protocol';
-import { countries } from 'countries-list';
+import englishNames from 'countries-list/minimal/countries.en.min.json';
+import nativeNames from 'countries-list/minimal/countries.native.min.json';
 
 import { compareNames, foldSearchText } from '../contacts/search-text';
 
@@ -28,8 +29,8 @@ export function resolveRegion(regionCode: string | null): Region {
 export function listCountries(): Country[] {
   return listRegions()
     .map(({ region, callingCode }) => {
-      const { name, native } = countries[region];
-      const terms = [name, native, region, ALTERNATIVE_NAMES[region], callingCode];
+      const name = englishNames[region];
+      const terms = [name, nativeNames[region], region, ALTERNATIVE_NAMES[region], callingCode];
       const searchText = ` ${foldSearchText(terms.join(' '))}`;
       return { region, name, callingCode: `+${callingCode}`, searchText };
     })

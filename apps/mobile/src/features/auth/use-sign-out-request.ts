@@ -1,7 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { createApiClient, type ApiClient } from '../../api/api-client';
 import { getErrorCode } from '../../errors/app-error';
+import { useDependencies } from '../../platform/dependencies-context';
 import { useAccount, useAuthService } from './auth-context';
 import type { SignOutReason } from './auth-service';
 
@@ -11,8 +13,9 @@ import type { SignOutReason } from './auth-service';
  */
 export function useSignOutRequest(
   reason: SignOutReason,
-  sendRequest: () => Promise<void>,
+  sendRequest: (api: ApiClient) => Promise<void>,
 ): UseMutationResult<void, Error, void> {
+  const { configuration, fetch } = useDependencies();
   const { authToken } = useAccount();
   const auth = useAuthService();
   const attemptCountRef = useRef(0);
@@ -30,13 +33,15 @@ export function useSignOutRequest(
     mutationFn: async () => {
       attemptCountRef.current += 1;
       auth.setSignOutReason(reason);
-      await sendRequest();
+      // The app's own client would wipe the phone before `onError` has set the reason.
+      await sendRequest(createApiClient({ apiUrl: configuration.apiUrl, fetch, authToken }));
       await auth.clearAccount(authToken);
     },
-    onError: (error) => {
-      // The token was revoked before the first attempt, so the request had no effect.
-      if (attemptCountRef.current === 1 && getErrorCode(error) === 'invalid_auth_token') {
-        auth.setSignOutReason('tokenRevoked');
+    onError: async (error) => {
+      if (getErrorCode(error) === 'invalid_auth_token') {
+        // A token that is invalid at the first attempt was revoked by something else.
+        auth.setSignOutReason(attemptCountRef.current === 1 ? 'tokenRevoked' : reason);
+        await auth.clearAccount(authToken);
       }
     },
   });

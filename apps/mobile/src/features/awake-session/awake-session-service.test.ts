@@ -121,3 +121,15 @@ test('sends a start only after the end before it has succeeded', async () => {
   const [, successfulEndOrder] = api.endSession.mock.invocationCallOrder;
   expect(api.startSession.mock.invocationCallOrder[0]).toBeGreaterThan(successfulEndOrder);
 });
+
+test('does not retry the end of a session that has expired', async () => {
+  const { api, serverClock, service } = await createFixture(SERVER_SESSION);
+  api.endSession.mockRejectedValueOnce(buildError('network_timeout'));
+  service.endSession();
+  await flushPromises();
+
+  serverClock.setTime(parseTime('04:00'));
+  await vi.runAllTimersAsync();
+
+  expect(api.endSession).toHaveBeenCalledTimes(1);
+});

@@ -95,7 +95,10 @@ export async function openAwakeSessionService({
   }
 
   async function sendEnd(end: PendingAction): Promise<void> {
-    await api.endSession(end.session.id);
+    // A late end would make the server record a session that it has already deleted.
+    if (isSessionActive(end.session, serverClock.getTimeMs())) {
+      await api.endSession(end.session.id);
+    }
     if (getConfirmedSession()?.id === end.session.id) {
       circle.setOwnSession(null);
     }
