@@ -19,8 +19,8 @@ export async function createDeployment() {
     return server;
   }
 
-  async function startServer() {
-    const server = spawnServer();
+  async function startServer(overrides = {}) {
+    const server = spawnServer(overrides);
     const { url } = await server.waitForLogEntry('Server started');
     return { ...server, url };
   }

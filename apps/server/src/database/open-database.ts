@@ -13,7 +13,7 @@ import { verifySecretFingerprints } from './secret-fingerprints';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 15_000;
+export const QUERY_TIMEOUT_MS = 15_000;
 
 type DatabaseOptions = Secrets & Pick<ServerDependencies, 'databaseUrl' | 'logger'>;
 

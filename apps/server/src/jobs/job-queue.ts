@@ -1,7 +1,9 @@
-import { PgBoss, type Db } from 'pg-boss';
+import type { PoolConfig } from 'pg';
+import { PgBoss, type ConstructorOptions, type Db } from 'pg-boss';
 
 import { computeSha256 } from '../crypto/digests';
 import type { Transaction } from '../database/database';
+import { QUERY_TIMEOUT_MS } from '../database/open-database';
 import { describeError } from '../errors/describe-error';
 import type { ServerDependencies } from '../server-dependencies';
 
@@ -13,15 +15,19 @@ const SUPERVISE_INTERVAL_SECONDS = 5;
 const MAINTENANCE_INTERVAL_SECONDS = 60;
 
 export function createJobQueue({ databaseUrl, logger }: ServerDependencies): PgBoss {
-  const jobQueue = new PgBoss({
+  // pg-boss passes its options on to its connection pool.
+  const options: ConstructorOptions & PoolConfig = {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
+    // Otherwise a connection that is dropped without a TCP reset blocks its worker indefinitely.
+    query_timeout: QUERY_TIMEOUT_MS,
     useListenNotify: true,
     superviseIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
     monitorIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
     registerInstance: false,
-  });
+  };
+  const jobQueue = new PgBoss(options);
   jobQueue.on('error', (error) => logger.error(describeError(error), 'Job queue operation failed'));
   return jobQueue;
 }

@@ -1,5 +1,6 @@
 import { describe, test, vi } from 'vitest';
 
+import { startDatabaseProxy } from '../support/process/database-proxy';
 import { createDeployment } from '../support/process/deployment';
 import { PROCESS_TEST_TIMEOUTS } from '../support/process/npm-script';
 import { listPushAttempts, waitForPushAttempts } from '../support/process/push-attempts';
@@ -70,5 +71,22 @@ describe.concurrent('after a process is killed', () => {
     await runSecondProcessUntilJobCompletes(deployment);
 
     expect(listPushAttempts(deployment, sessionId)).toHaveLength(2);
+  });
+});
+
+describe.concurrent('after every database connection is dropped without a reset', () => {
+  test('the workers deliver a push', async ({ expect, onTestFinished }) => {
+    const deployment = await createDeployment();
+    onTestFinished(deployment.stop);
+    const proxy = await startDatabaseProxy(deployment.environment.DATABASE_URL);
+    onTestFinished(proxy.stop);
+    const server = await deployment.startServer({ DATABASE_URL: proxy.proxyUrl });
+    const [sender, { pushToken }] = await signInMutualUsers(deployment, server.url);
+
+    proxy.dropConnectionsSilently();
+    // The API also fails until its queries on the dropped connections have timed out.
+    const session = await waitUntil(() => startSession(sender).catch(() => null));
+
+    expect(await waitForPushAttempts(deployment, session.id)).toMatchObject([{ pushToken }]);
   });
 });
