@@ -21,6 +21,11 @@ function buildProject(platform, preset) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/apps/mobile/src/platform/**/*.test.ts'],
+    // These tests select the platform through the fake phone, so one preset covers both.
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      ...(platform === 'android' ? ['<rootDir>/test/app/'] : []),
+    ],
     testEnvironment: '<rootDir>/test/support/app/jest-environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/app/jest-setup.ts'],
     resolver: 'react-native-reanimated/jest/resolver.js',

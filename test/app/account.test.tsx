@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
@@ -55,23 +55,43 @@ test('a sign-out that could not be sent wipes nothing', async () => {
   );
 });
 
-test('a sync that completes after a sign-out writes nothing back', async () => {
-  const { maya, phone } = await createHelenPhone(harness);
-  let completeRead;
-  const pendingRead = new Promise((resolve) => {
-    completeRead = resolve;
+describe('a sync whose read of the address book ends late', () => {
+  async function launchWithPendingRead() {
+    const { maya, phone } = await createHelenPhone(harness);
+    let resolveRead;
+    const pendingRead = new Promise((resolve) => {
+      resolveRead = resolve;
+    });
+    jest.spyOn(phone.contactsProvider, 'readContacts').mockReturnValue(pendingRead);
+    await launchApp(phone);
+    await pressButton('Settings');
+
+    /** Up to its first request, a sync on the fakes runs in microtasks alone. */
+    function completeRead() {
+      resolveRead([maya.contact]);
+      return setImmediate();
+    }
+    return { phone, completeRead };
+  }
+
+  test('continues while the user is signed in', async () => {
+    const { phone, completeRead } = await launchWithPendingRead();
+
+    await completeRead();
+
+    expect(listRequests(phone, 'POST /contacts/match')).toHaveLength(1);
   });
-  jest.spyOn(phone.contactsProvider, 'readContacts').mockReturnValue(pendingRead);
-  await launchApp(phone);
-  await pressButtons('Settings', 'Sign out', 'Sign out');
-  await screen.findByText(WELCOME_TEXT);
 
-  completeRead([maya.contact]);
-  // Up to its first request, a sync on the fakes runs in microtasks alone.
-  await setImmediate();
+  test('writes nothing back after a sign-out', async () => {
+    const { phone, completeRead } = await launchWithPendingRead();
+    await pressButtons('Sign out', 'Sign out');
+    await screen.findByText(WELCOME_TEXT);
 
-  expect(listRequests(phone, 'POST /contacts/match')).toEqual([]);
-  expect(await listStoredNames(phone)).toEqual([]);
+    await completeRead();
+
+    expect(listRequests(phone, 'POST /contacts/match')).toEqual([]);
+    expect(await listStoredNames(phone)).toEqual([]);
+  });
 });
 
 test('the circle is restored on the next sign-in', async () => {

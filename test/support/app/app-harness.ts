@@ -54,8 +54,8 @@ export function setUpAppHarness() {
     return users;
   }
 
-  /** Returns a phone of the Jest project's platform. */
-  async function createPhone(options: Omit<FakePhoneOptions, 'platform'> = {}) {
+  /** `options.platform` defaults to the Jest project's platform. */
+  async function createPhone(options: Partial<FakePhoneOptions> = {}) {
     return createFakePhone(
       { apiUrl: server.urls.apiUrl, fetch: nodeFetch, sqlJs: await initSqlJs(), baseClock: clock },
       { platform: Platform.OS as DevicePlatform, ...options },
