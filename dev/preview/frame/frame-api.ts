@@ -23,6 +23,9 @@ declare global {
     installApp: (options: FrameOptions) => Promise<void>;
     /** Starts the app on `phone`, or restarts it. */
     launchApp: () => void;
+    setInsets: (insets: SafeAreaInsets) => void;
+    /** Changes the layout only. A browser does not scale the text by it. */
+    setFontScale: (fontScale: number) => void;
     phone: FakePhone;
   }
 }

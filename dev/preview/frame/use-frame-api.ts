@@ -4,6 +4,7 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import { createFakePhone, type FakePhone } from '../../fakes/fake-phone';
 import { SERVER_URLS } from '../server-urls';
+import { createFontScaleSetter } from './font-scale';
 import { FRAME_READY_MESSAGE, type SafeAreaInsets } from './frame-api';
 
 const DEFAULT_INSETS: Record<DevicePlatform, SafeAreaInsets> = {
@@ -29,6 +30,8 @@ export function useFrameApi(): AppLaunch | undefined {
       window.phone = phone;
       window.launchApp = () => setLaunch({ launchId: crypto.randomUUID(), phone, insets });
     };
+    window.setInsets = (insets) => setLaunch((current) => current && { ...current, insets });
+    window.setFontScale = createFontScaleSetter();
     window.parent.postMessage(FRAME_READY_MESSAGE);
   }, []);
 
