@@ -52,6 +52,8 @@ export default {
       },
     ],
     ['expo-contacts', { contactsPermission: CONTACTS_PURPOSE }],
+    // The text is English, so a right-to-left system language must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-notifications',
       {

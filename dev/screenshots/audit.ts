@@ -53,17 +53,15 @@ function findControlViolations(minTargetSize: number): string[] {
 
 /** Runs in the page. */
 function findTextViolations(minFontSize: number): string[] {
-  return [...document.querySelectorAll<HTMLElement>('div[style*="font-size"], h1')]
+  return [...document.querySelectorAll<HTMLElement>('[dir="auto"]:not(input, textarea)')]
     .filter((element) => element.checkVisibility() && element.textContent !== '')
     .flatMap((element) => {
-      const { fontSize, textOverflow } = getComputedStyle(element);
+      const { fontSize } = getComputedStyle(element);
       if (parseFloat(fontSize) < minFontSize) {
         return `text "${element.textContent}" has font size ${fontSize}`;
       }
       const { left, right } = element.getBoundingClientRect();
-      // Only a header's title is ellipsized, and a phone does not scale that.
-      const isOverflowing =
-        element.scrollWidth > element.clientWidth + 1 && textOverflow === 'clip';
+      const isOverflowing = element.scrollWidth > element.clientWidth + 1;
       const isClipped = isOverflowing || left < 0 || right > window.innerWidth;
       return isClipped ? `text "${element.textContent}" is clipped` : [];
     });

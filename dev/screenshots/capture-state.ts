@@ -25,7 +25,7 @@ export async function captureState(
       document.querySelectorAll('div').forEach((element) => (element.scrollTop = 0)),
     );
     await subject.evaluate((element) => {
-      element.style.scrollMargin = '16px';
+      element.style.scrollMargin = '56px';
       element.scrollIntoView({ block: 'nearest' });
     });
     await waitForLayout(page);

@@ -45,12 +45,17 @@ export async function waitForLayout(page: Page): Promise<void> {
 
 /** Runs in the page. Multiplies each text node's font size and line height, as a phone does. */
 function scaleText(fontScale: number): void {
-  for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
-    if (!element.closest('#system-bars')) {
-      for (const property of ['fontSize', 'lineHeight'] as const) {
-        const unscaledValue = (element.dataset[property] ??= element.style[property]);
-        element.style[property] = unscaledValue && `calc(${unscaledValue} * ${fontScale})`;
-      }
-    }
-  }
+  document.adoptedStyleSheets = [];
+  const styleSheet = new CSSStyleSheet();
+  document
+    .querySelectorAll<HTMLElement>('[dir="auto"]:not(#system-bars *)')
+    .forEach((element, index) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.dataset.textIndex = String(index);
+      styleSheet.insertRule(`[data-text-index="${index}"] {
+      font-size: calc(${fontSize} * ${fontScale}) !important;
+      line-height: calc(${lineHeight} * ${fontScale}) !important;
+    }`);
+    });
+  document.adoptedStyleSheets = fontScale === 1 ? [] : [styleSheet];
 }

@@ -27,7 +27,7 @@ export async function captureFirstTap(driver: Driver): Promise<void> {
   await driver.installSignedInApp(FRIENDS_NOT_AWAKE);
   await driver.launchApp();
   await tapButton('Dismiss');
-  await captureState('home-nobody-up', 'always silent');
+  await captureState('home-nobody-up', 'Awake Now');
   await tapButton('I’m up');
   await captureState('duration-first-tap', 'Show you’re up for');
   await tapButton('120 minutes');

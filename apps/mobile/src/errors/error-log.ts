@@ -23,7 +23,7 @@ export interface ErrorLog {
 export const [ErrorLogContext, useErrorLog] = createRequiredContext<ErrorLog>('ErrorLog');
 
 export function createErrorLog(): ErrorLog {
-  const store: ErrorLog['store'] = createStore(() => ({ errorCodes: keepRecentCodes([]) }));
+  const store = createStore<{ errorCodes: ErrorCode[] }>(() => ({ errorCodes: [] }));
   return {
     store,
     recordError: (error) => {

@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useDependencies } from '../platform/dependencies-context';
@@ -24,16 +25,22 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
-const HEADER_OPTIONS: NativeStackNavigationOptions = {
-  title: '',
-  headerShadowVisible: false,
-  headerTintColor: colors.text,
-  headerBackButtonDisplayMode: 'minimal',
-  headerTitleStyle: {
-    fontFamily: typography.heading.fontFamily,
-    fontSize: typography.heading.fontSize,
-  },
-};
+function useFullScreenOptions(): NativeStackNavigationOptions {
+  const isMotionReduced = useReducedMotion();
+  const { fontScale } = useWindowDimensions();
+  // A header has one line. iOS never scales its title; Android would, and cut it off.
+  const titleScale = Platform.OS === 'ios' ? 1 : fontScale;
+  const { fontFamily, fontSize } = typography.heading;
+  return {
+    title: '',
+    animation: isMotionReduced ? 'fade' : 'default',
+    headerShown: true,
+    headerShadowVisible: false,
+    headerTintColor: colors.text,
+    headerBackButtonDisplayMode: 'minimal',
+    headerTitleStyle: { fontFamily, fontSize: Math.round(fontSize / titleScale) },
+  };
+}
 
 interface StackNavigatorProps {
   /** `Stack.Screen` elements that are presented as sheets. */
@@ -43,13 +50,11 @@ interface StackNavigatorProps {
 
 export function StackNavigator({ sheets, children }: StackNavigatorProps): ReactElement {
   const { sheetPresentation, systemUi } = useDependencies();
-  const animation = useReducedMotion() ? 'fade' : 'default';
+  const fullScreenOptions = useFullScreenOptions();
   return (
     <NavigationContainer theme={NAVIGATION_THEME} onReady={systemUi.hideSplashScreen}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Group screenOptions={{ ...HEADER_OPTIONS, headerShown: true, animation }}>
-          {children}
-        </Stack.Group>
+        <Stack.Group screenOptions={fullScreenOptions}>{children}</Stack.Group>
         <Stack.Group {...sheetPresentation}>{sheets}</Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

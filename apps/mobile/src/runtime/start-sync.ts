@@ -2,7 +2,7 @@ import type { AppDependencies } from '../platform/app-dependencies';
 import type { Unsubscribe } from '../platform/subscription';
 import type { UserServices } from './user-services';
 
-/** Keeps `services` in step with the server and the phone while the app is in the foreground. */
+/** Synchronizes `services` with the server and the phone while the app is in the foreground. */
 export function startSync(services: UserServices, dependencies: AppDependencies): Unsubscribe {
   const { awakeSession, circle, contacts, notifications, serverClock, settings } = services;
   const { appLifecycle, contactsProvider, networkMonitor, pushChannel } = dependencies;

@@ -32,7 +32,7 @@ export function Avatar({
         {initial === undefined ? (
           <Icon glyph={UserRound} color={color} size={size / 2} />
         ) : (
-          <Text variant={isLarge ? 'title' : 'initial'} color={color} allowFontScaling={false}>
+          <Text variant={isLarge ? 'title' : 'smallHeading'} color={color} allowFontScaling={false}>
             {initial}
           </Text>
         )}

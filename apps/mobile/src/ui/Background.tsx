@@ -17,7 +17,7 @@ export function Background({ hasHeader = true, children }: BackgroundProps): Rea
   return (
     <View style={[styles.background, !hasHeader && { paddingTop: insets.top }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="46%">
+        <Svg width="100%" height={hasHeader ? '16%' : '46%'}>
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={colors.backgroundTop} />

@@ -6,15 +6,35 @@ import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { colors, opacities, sizes, spacing, type ColorName } from './theme';
 import { Touchable } from './Touchable';
+import { useLayoutMode } from './use-layout-mode';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
 
-const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground: ColorName }> = {
-  primary: { background: 'accent', foreground: 'onAccent' },
-  secondary: { background: 'surfaceRaised', foreground: 'text' },
-  danger: { background: 'dangerSurface', foreground: 'danger' },
+interface ButtonColors {
+  foreground: ColorName;
+  background?: ColorName;
+  border?: ColorName;
+}
+
+const BUTTON_COLORS: Record<ButtonVariant | 'outlinedPrimary', ButtonColors> = {
+  primary: { foreground: 'onAccent', background: 'accent' },
+  outlinedPrimary: { foreground: 'accent', background: 'accentSurface', border: 'accent' },
+  secondary: { foreground: 'text', background: 'surfaceRaised' },
+  danger: { foreground: 'danger', background: 'dangerSurface' },
   plain: { foreground: 'textMuted' },
 };
+
+function useButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonColors {
+  const { isShort, isNarrow } = useLayoutMode();
+  if (variant !== 'primary') {
+    return BUTTON_COLORS[variant];
+  }
+  if (isDisabled) {
+    return BUTTON_COLORS.secondary;
+  }
+  // Where a button covers more of the screen, an amber fill would be too bright for a dark room.
+  return isShort || isNarrow ? BUTTON_COLORS.outlinedPrimary : BUTTON_COLORS.primary;
+}
 
 export interface ButtonProps {
   label: string;
@@ -41,7 +61,8 @@ export function Button({
   isDisabled = false,
   onPress,
 }: ButtonProps): ReactElement {
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const { hasLargeText } = useLayoutMode();
+  const { foreground, background, border } = useButtonColors(variant, isDisabled);
   const visibleLabel = isBusy ? busyLabel : label;
   return (
     <Touchable
@@ -53,10 +74,13 @@ export function Button({
         styles.button,
         styles[size],
         background && { backgroundColor: colors[background] },
+        border && [styles.outlined, { borderColor: colors[border] }],
         isDisabled && styles.disabled,
       ]}
     >
-      {glyph && !isBusy && <Icon glyph={glyph} color={foreground} size={sizes.smallIcon} />}
+      {glyph && !isBusy && !hasLargeText && (
+        <Icon glyph={glyph} color={foreground} size={sizes.smallIcon} />
+      )}
       {visibleLabel !== undefined && (
         <Text
           variant={size === 'small' ? 'label' : 'button'}
@@ -84,6 +108,7 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: sizes.button },
   small: { minWidth: 76 },
+  outlined: { borderWidth: 2 },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 });

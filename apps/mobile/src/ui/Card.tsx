@@ -18,7 +18,7 @@ interface CardProps {
   children: ReactNode;
 }
 
-/** One row's share of a card. A recycling list draws its cards from these. */
+/** One row of a card. A recycling list draws its cards from these. */
 export function CardSegment({
   position: { isFirst, isLast },
   isRaised = false,

@@ -1,11 +1,12 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import { Heading } from './Heading';
+import { ErrorMessage } from './Message';
 import { spacing } from './theme';
 import { useAnnouncement } from './use-announcement';
+import { useDismissalGuard } from './use-dismissal-guard';
 
 interface ConfirmationProps {
   title: string;
@@ -13,8 +14,9 @@ interface ConfirmationProps {
   confirmButton: ButtonProps;
   cancelLabel: string;
   onCancel: () => void;
-  /** The outcome of the confirmed action, shown above the buttons. */
-  children: ReactNode;
+  error?: Error | null;
+  /** Shown above the buttons. */
+  children?: ReactNode;
 }
 
 /** A question on a sheet. */
@@ -24,14 +26,15 @@ export function Confirmation({
   confirmButton,
   cancelLabel,
   onCancel,
+  error = null,
   children,
 }: ConfirmationProps): ReactElement {
   useAnnouncement(title);
-  // The sheet stays open during the action, so that a failure is seen.
-  usePreventRemove(confirmButton.isBusy ?? false, () => undefined);
+  useDismissalGuard(confirmButton.isBusy ?? false, error);
   return (
     <>
       <Heading title={title} description={description} />
+      <ErrorMessage error={error} />
       {children}
       <View style={styles.buttons}>
         <Button {...confirmButton} />

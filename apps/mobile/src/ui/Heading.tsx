@@ -18,11 +18,15 @@ export function Heading({
   size = 'regular',
   isCentered = false,
 }: HeadingProps): ReactElement {
-  const { isNarrow } = useLayoutMode();
+  const { isNarrow, hasLargeText } = useLayoutMode();
   const variant = size === 'large' && !isNarrow ? 'title' : 'heading';
   return (
-    <View style={styles.heading}>
-      <Text role="heading" variant={variant} isCentered={isCentered}>
+    <View style={[styles.heading, isCentered && !hasLargeText && styles.column]}>
+      <Text
+        role="heading"
+        variant={hasLargeText ? 'smallHeading' : variant}
+        isCentered={isCentered}
+      >
         {title}
       </Text>
       {description !== undefined && (
@@ -36,4 +40,5 @@ export function Heading({
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm },
+  column: { alignSelf: 'center', width: '100%', maxWidth: 290 },
 });

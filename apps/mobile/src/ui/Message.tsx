@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { spacing } from './theme';
 import { useAnnouncement } from './use-announcement';
+import { useLayoutMode } from './use-layout-mode';
 
 const TONES = {
   error: { glyph: CircleAlert, color: 'danger' },
@@ -28,10 +29,11 @@ interface MessageProps {
 /** The outcome of an action, shown beside its control and announced to screen readers. */
 export function Message({ tone, text, announcement }: MessageProps): ReactElement {
   const { glyph, color } = TONES[tone];
+  const { hasLargeText } = useLayoutMode();
   useAnnouncement(announcement ?? text);
   return (
     <View accessible role={tone === 'error' ? 'alert' : 'status'} style={styles.message}>
-      <Icon glyph={glyph} color={color} />
+      {!hasLargeText && <Icon glyph={glyph} color={color} />}
       <Text color={color} style={styles.text}>
         {text}
       </Text>
@@ -44,6 +46,6 @@ export function ErrorMessage({ error }: { error: Error | null }): ReactElement |
 }
 
 const styles = StyleSheet.create({
-  message: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
+  message: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
   text: { flex: 1 },
 });

@@ -38,7 +38,13 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { marginBottom: spacing.sm, borderRadius: radii.card, backgroundColor: colors.surface },
+  notice: {
+    marginBottom: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   row: { flex: 1, paddingLeft: spacing.lg },
   fullWidthRow: { paddingRight: spacing.md },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from './theme';
 import { useBottomPadding } from './use-bottom-padding';
@@ -9,7 +9,9 @@ const MAX_HEIGHT_FRACTION = 0.86;
 /** The content of a sheet screen. It sets the sheet's height, and scrolls once it is too tall. */
 export function Sheet({ children }: { children: ReactNode }): ReactElement {
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-  const paddingBottom = useBottomPadding();
+  const bottomPadding = useBottomPadding();
+  // iOS adds the bottom inset to a sheet itself.
+  const paddingBottom = Platform.OS === 'ios' ? spacing.lg : bottomPadding;
   return (
     <ScrollView
       nestedScrollEnabled

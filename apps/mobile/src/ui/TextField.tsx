@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { fieldStyles } from './field-styles';
 import { colors, MAX_FONT_SCALE, spacing, typography } from './theme';
@@ -32,7 +32,10 @@ export function TextField({
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
+        // Android paints the selection opaque, and iOS tints it.
+        selectionColor={Platform.OS === 'android' ? colors.accentBorder : colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && styles.multiline]}
@@ -55,9 +58,12 @@ const styles = StyleSheet.create({
     // A line height would push single-line text off centre on iOS.
     fontFamily: typography.bodyLarge.fontFamily,
     fontSize: typography.bodyLarge.fontSize,
-    // The frame shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
-  multiline: { ...typography.body, minHeight: 176, textAlignVertical: 'top' },
+  multiline: {
+    ...typography.body,
+    minHeight: 150,
+    marginVertical: spacing.md,
+    paddingVertical: 0,
+    textAlignVertical: 'top',
+  },
 });

@@ -24,7 +24,7 @@ export type ColorName = keyof typeof colors;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 } as const;
 
-export const radii = { field: 18, card: 22, sheet: 32, round: 999 } as const;
+export const radii = { cell: 12, field: 18, card: 22, sheet: 32, round: 999 } as const;
 
 export const sizes = { minTarget: 48, button: 58, icon: 24, smallIcon: 20 } as const;
 
@@ -46,7 +46,7 @@ export const typography = {
   display: { fontFamily: fontFamilies.serif, fontSize: 44, lineHeight: 54 },
   title: { fontFamily: fontFamilies.serif, fontSize: 34, lineHeight: 42 },
   heading: { fontFamily: fontFamilies.serif, fontSize: 26, lineHeight: 32 },
-  initial: { fontFamily: fontFamilies.serif, fontSize: 20, lineHeight: 24 },
+  smallHeading: { fontFamily: fontFamilies.serif, fontSize: 20, lineHeight: 25 },
   countdown: { fontFamily: fontFamilies.light, fontSize: 54, lineHeight: 62 },
   countdownCompact: { fontFamily: fontFamilies.light, fontSize: 44, lineHeight: 54 },
   digit: { fontFamily: fontFamilies.regular, fontSize: 28, lineHeight: 36 },

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 interface LayoutMode {
   /** Art shrinks so that the main action shows without scrolling. */
   isShort: boolean;
-  /** Decoration gives way to text. */
+  /** Avatars are hidden and titles are smaller. */
   isNarrow: boolean;
   /** Side-by-side content stacks. */
   hasLargeText: boolean;

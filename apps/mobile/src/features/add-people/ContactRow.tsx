@@ -52,7 +52,7 @@ interface MatchedRowProps {
 }
 
 function MatchedRow({ name, contact, relationship, isCircleFull }: MatchedRowProps): ReactElement {
-  const addLink = useAddLink();
+  const addLinkMutation = useAddLink();
   const rowProps = { name, userId: contact.userId, status: RELATIONSHIP_LABELS[relationship] };
   if (relationship !== 'notAdded') {
     return <PersonRow {...rowProps} statusGlyph={RELATIONSHIP_GLYPHS[relationship]} />;
@@ -66,12 +66,12 @@ function MatchedRow({ name, contact, relationship, isCircleFull }: MatchedRowPro
           size="small"
           label="Add"
           accessibilityLabel={`Add ${name}`}
-          isBusy={addLink.isPending}
+          isBusy={addLinkMutation.isPending}
           isDisabled={isCircleFull}
-          onPress={() => addLink.mutate(contact)}
+          onPress={() => addLinkMutation.mutate(contact)}
         />
       }
-      message={<ErrorMessage error={addLink.error} />}
+      message={<ErrorMessage error={addLinkMutation.error} />}
     />
   );
 }

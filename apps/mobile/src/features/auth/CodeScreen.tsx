@@ -3,11 +3,12 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { getErrorCode, isTransientError } from '../../errors/app-error';
+import { isTransientError } from '../../errors/app-error';
 import { Button } from '../../ui/Button';
 import { Heading } from '../../ui/Heading';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
+import { useLayoutMode } from '../../ui/use-layout-mode';
 import { CodeField } from './CodeField';
 import { CodeStatus } from './CodeStatus';
 import { useCodeVerification } from './use-code-verification';
@@ -21,7 +22,9 @@ export function CodeScreen({
   const navigation = useNavigation();
   const verification = useCodeVerification(phoneNumber, region);
   const isLockedOut = verification.lockoutSeconds > 0;
-  const formattedNumber = formatPhoneNumber(phoneNumber).replaceAll(' ', NO_BREAK_SPACE);
+  // At large text sizes the number is wider than a line.
+  const separator = useLayoutMode().hasLargeText ? ' ' : NO_BREAK_SPACE;
+  const formattedNumber = formatPhoneNumber(phoneNumber).replaceAll(' ', separator);
 
   function openHelp(): void {
     Keyboard.dismiss();
@@ -38,7 +41,7 @@ export function CodeScreen({
       <View style={styles.group}>
         <CodeField
           code={verification.code}
-          isInvalid={getErrorCode(verification.verifyError) === 'code_invalid'}
+          rejectedCode={verification.rejectedCode}
           isDisabled={isLockedOut}
           onChangeText={verification.changeCode}
         />

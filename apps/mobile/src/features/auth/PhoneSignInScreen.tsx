@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { getErrorCode } from '../../errors/app-error';
 import { useDependencies } from '../../platform/dependencies-context';
+import { BottomGroup } from '../../ui/BottomGroup';
 import { Button } from '../../ui/Button';
 import { Heading } from '../../ui/Heading';
 import { ErrorMessage, Message } from '../../ui/Message';
@@ -64,7 +65,9 @@ export function PhoneSignInScreen({ route }: PhoneSignInScreenProps): ReactEleme
       {getErrorCode(signIn.error) === 'rate_limited' && (
         <Button variant="secondary" label="I already have a code" onPress={signIn.openCodeScreen} />
       )}
-      <Button variant="plain" size="small" label="Privacy policy" onPress={openPrivacyPolicy} />
+      <BottomGroup>
+        <Button variant="plain" size="small" label="Privacy policy" onPress={openPrivacyPolicy} />
+      </BottomGroup>
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import type { ApiClient } from '../../api/api-client';
 import type { ButtonProps } from '../../ui/Button';
 import { Confirmation } from '../../ui/Confirmation';
-import { ErrorMessage } from '../../ui/Message';
 import { Sheet } from '../../ui/Sheet';
 import type { SignOutReason } from './auth-service';
 import { useSignOutRequest } from './use-sign-out-request';
@@ -57,16 +56,19 @@ function SignOutConfirmation({
   ...texts
 }: SignOutConfirmationProps): ReactElement {
   const navigation = useNavigation();
-  const request = useSignOutRequest(reason, sendRequest);
+  const requestMutation = useSignOutRequest(reason, sendRequest);
   return (
     <Sheet>
       <Confirmation
         {...texts}
-        confirmButton={{ ...confirmButton, isBusy: request.isPending, onPress: request.mutate }}
+        confirmButton={{
+          ...confirmButton,
+          isBusy: requestMutation.isPending,
+          onPress: requestMutation.mutate,
+        }}
         onCancel={() => navigation.goBack()}
-      >
-        <ErrorMessage error={request.error} />
-      </Confirmation>
+        error={requestMutation.error}
+      />
     </Sheet>
   );
 }

@@ -44,7 +44,7 @@ export async function openAuthService({
   }
   const store = createStore<AuthState>(() => ({
     account: storedAccount,
-    signOutReason: storedAccount && 'tokenRevoked',
+    signOutReason: storedAccount ? 'tokenRevoked' : null,
   }));
 
   function isCurrentToken(authToken: string): boolean {

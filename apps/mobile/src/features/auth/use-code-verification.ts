@@ -7,7 +7,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import { useApi } from '../../api/api-context';
-import { AppError } from '../../errors/app-error';
+import { AppError, getErrorCode, isTransientError } from '../../errors/app-error';
 import { useAuthService } from './auth-context';
 import { parseCodeInput } from './parse-code-input';
 import { useIsSlow } from './use-is-slow';
@@ -15,6 +15,8 @@ import { useRemainingSeconds } from './use-remaining-seconds';
 
 export interface CodeVerification {
   code: string;
+  /** The wrong code, until the user types again. */
+  rejectedCode: string | undefined;
   isVerifying: boolean;
   isSlow: boolean;
   isResending: boolean;
@@ -38,11 +40,14 @@ export function useCodeVerification(phoneNumber: string, region: Region): CodeVe
   function handleError(error: Error): void {
     if (error instanceof AppError && error.errorCode === 'code_locked') {
       startLockout(error.retryAfterSeconds ?? 0);
+    }
+    // Any edit of a full code would be submitted, and cost an attempt.
+    if (!isTransientError(error)) {
       setCode('');
     }
   }
 
-  const verify = useMutation({
+  const verifyMutation = useMutation({
     mutationFn: async (verificationCode: string) => {
       const credentials =
         credentialsRef.current ?? (await api.verifyCode({ phoneNumber, verificationCode }));
@@ -51,7 +56,7 @@ export function useCodeVerification(phoneNumber: string, region: Region): CodeVe
     },
     onError: handleError,
   });
-  const resend = useMutation({
+  const resendMutation = useMutation({
     mutationFn: () => api.requestCode(phoneNumber),
     onSuccess: () => setCode(''),
     onError: handleError,
@@ -59,31 +64,33 @@ export function useCodeVerification(phoneNumber: string, region: Region): CodeVe
 
   function changeCode(input: string): void {
     const nextCode = parseCodeInput(input, code);
-    if (verify.isPending || nextCode === code) {
+    if (verifyMutation.isPending || nextCode === code) {
       return;
     }
     setCode(nextCode);
-    resend.reset();
-    verify.reset();
+    resendMutation.reset();
+    verifyMutation.reset();
     if (nextCode.length === VERIFICATION_CODE_LENGTH) {
-      verify.mutate(nextCode);
+      verifyMutation.mutate(nextCode);
     }
   }
 
   return {
     code,
-    isVerifying: verify.isPending,
-    isSlow: useIsSlow(verify),
-    isResending: resend.isPending,
-    hasResent: resend.isSuccess,
+    rejectedCode:
+      getErrorCode(verifyMutation.error) === 'code_invalid' ? verifyMutation.variables : undefined,
+    isVerifying: verifyMutation.isPending,
+    isSlow: useIsSlow(verifyMutation),
+    isResending: resendMutation.isPending,
+    hasResent: resendMutation.isSuccess,
     lockoutSeconds,
-    verifyError: verify.error,
-    resendError: resend.error,
+    verifyError: verifyMutation.error,
+    resendError: resendMutation.error,
     changeCode,
-    retryVerification: () => verify.mutate(code),
+    retryVerification: () => verifyMutation.mutate(code),
     resendCode: () => {
-      verify.reset();
-      resend.mutate();
+      verifyMutation.reset();
+      resendMutation.mutate();
     },
   };
 }

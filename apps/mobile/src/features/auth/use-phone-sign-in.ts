@@ -22,22 +22,15 @@ export function usePhoneSignIn(selectedRegion: Region): PhoneSignIn {
   const navigation = useNavigation();
   const [input, setInput] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const request = useMutation({ mutationFn: api.requestCode });
-  const isSlow = useIsSlow(request);
-  const isSending = request.isPending && !isSlow;
+  const requestMutation = useMutation({ mutationFn: api.requestCode });
+  const isSlow = useIsSlow(requestMutation);
+  const isSending = requestMutation.isPending && !isSlow;
   const phoneNumber = normalizePhoneNumber(input, selectedRegion);
 
   function changeInput(nextInput: string): void {
     setInput(nextInput);
     setHasSubmitted(false);
-    request.reset();
-  }
-
-  function requestCode(): void {
-    setHasSubmitted(true);
-    if (phoneNumber !== null && !isSending) {
-      request.mutate(phoneNumber, { onSuccess: openCodeScreen });
-    }
+    requestMutation.reset();
   }
 
   function openCodeScreen(): void {
@@ -48,12 +41,19 @@ export function usePhoneSignIn(selectedRegion: Region): PhoneSignIn {
     }
   }
 
+  function requestCode(): void {
+    setHasSubmitted(true);
+    if (phoneNumber !== null && !isSending) {
+      requestMutation.mutate(phoneNumber, { onSuccess: openCodeScreen });
+    }
+  }
+
   return {
     input,
     isInputInvalid: hasSubmitted && phoneNumber === null,
     isSending,
     isSlow,
-    error: request.error,
+    error: requestMutation.error,
     changeInput,
     requestCode,
     openCodeScreen,

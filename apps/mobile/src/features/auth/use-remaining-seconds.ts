@@ -21,10 +21,10 @@ export function useRemainingSeconds(): [number, (durationSeconds: number) => voi
     return () => clearInterval(timer);
   }, [clock, deadlineMs, isWaiting]);
 
-  function startWait(durationSeconds: number): void {
+  function startCountdown(durationSeconds: number): void {
     setDeadlineMs(clock.getTimeMs() + durationSeconds * MS_PER_SECOND);
     setRemainingSeconds(durationSeconds);
   }
 
-  return [remainingSeconds, startWait];
+  return [remainingSeconds, startCountdown];
 }

@@ -11,10 +11,10 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useConnectionStatus } from '../circle/circle-context';
-import { useAwakeSessionService, useOwnStatus } from './awake-session-context';
+import { useAwakeSessionService, useOwnSessionState } from './awake-session-context';
 import { Countdown } from './Countdown';
-import { useDialDiameter } from './DialContent';
-import type { OwnStatus } from './own-status';
+import { useDiscDiameter } from './DiscContent';
+import type { OwnSessionState } from './own-session-state';
 import { StartButton } from './StartButton';
 
 const OFFLINE_HINT = 'Keep the app open. It sends once you’re online.';
@@ -23,10 +23,10 @@ const OFFLINE_HINT = 'Keep the app open. It sends once you’re online.';
 export function AwakeControl(): ReactElement {
   const { endSession, refusalStore } = useAwakeSessionService();
   const refusal = useStore(refusalStore);
-  const diameter = useDialDiameter();
-  const status = useOwnStatus();
-  const hint = getHint(status, useConnectionStatus() === 'offline');
-  const { session, isConfirmed } = status;
+  const diameter = useDiscDiameter();
+  const sessionState = useOwnSessionState();
+  const hint = getHint(sessionState, useConnectionStatus() === 'offline');
+  const { session, isConfirmed } = sessionState;
   useAnnouncement(!session && !isConfirmed ? 'Ending your status' : null);
   return (
     <View style={styles.control}>
@@ -63,7 +63,7 @@ export function AwakeControl(): ReactElement {
   );
 }
 
-function getHint({ session, isConfirmed }: OwnStatus, isOffline: boolean): string | null {
+function getHint({ session, isConfirmed }: OwnSessionState, isOffline: boolean): string | null {
   if (session) {
     return !isConfirmed && isOffline ? OFFLINE_HINT : null;
   }

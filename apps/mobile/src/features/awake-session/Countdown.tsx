@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { getDurationMinutes, getRemainingSeconds } from '../circle/session-time';
 import { CountdownRing } from './CountdownRing';
-import { DialContent, useDialDiameter } from './DialContent';
+import { DiscContent, useDiscDiameter } from './DiscContent';
 import { formatCountdown } from './format-countdown';
 
 /** The diameter that each character of the full-size countdown needs. */
@@ -20,7 +20,7 @@ interface CountdownProps {
 
 /** The only component that renders every second. */
 export function Countdown({ session, isConfirmed }: CountdownProps): ReactElement {
-  const diameter = useDialDiameter();
+  const diameter = useDiscDiameter();
   const remainingSeconds = useServerTime((timeMs) => getRemainingSeconds(session, timeMs));
   const durationMinutes = getDurationMinutes(session);
   const status = isConfirmed ? 'You’re up' : 'Not sent yet';
@@ -39,7 +39,7 @@ export function Countdown({ session, isConfirmed }: CountdownProps): ReactElemen
         remainingFraction={remainingSeconds / 60 / durationMinutes}
         isConfirmed={isConfirmed}
       />
-      <DialContent>
+      <DiscContent>
         <Text variant="label" color={isConfirmed ? 'accent' : 'text'}>
           {status}
         </Text>
@@ -49,7 +49,7 @@ export function Countdown({ session, isConfirmed }: CountdownProps): ReactElemen
         <Text variant="caption" color="textMuted">
           of {durationMinutes} minutes
         </Text>
-      </DialContent>
+      </DiscContent>
     </View>
   );
 }

@@ -11,7 +11,7 @@ interface CountdownRingProps {
   diameter: number;
   /** From 1 at the start of the session to 0 at its end. */
   remainingFraction: number;
-  /** An unconfirmed session is drawn as unlit dots. */
+  /** An unconfirmed session is drawn as muted dots. */
   isConfirmed: boolean;
 }
 

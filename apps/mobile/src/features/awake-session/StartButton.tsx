@@ -9,7 +9,7 @@ import { Touchable } from '../../ui/Touchable';
 import { useLayoutMode } from '../../ui/use-layout-mode';
 import { useDefaultDuration } from '../settings/settings-context';
 import { useAwakeSessionService } from './awake-session-context';
-import { DialContent } from './DialContent';
+import { DiscContent } from './DiscContent';
 
 export function StartButton(): ReactElement {
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function StartButton(): ReactElement {
       onPress={handlePress}
       style={styles.button}
     >
-      <DialContent>
+      <DiscContent>
         <Crescent size={isShort ? 34 : 42} />
         <Text variant="display">I’m up</Text>
         <Text variant="caption" style={styles.duration}>
@@ -40,7 +40,7 @@ export function StartButton(): ReactElement {
             ? 'tap to start'
             : `for ${isShort || hasLargeText ? '' : 'the next '}${durationMinutes} min`}
         </Text>
-      </DialContent>
+      </DiscContent>
     </Touchable>
   );
 }

@@ -15,7 +15,7 @@ import type { LocalDatabase } from '../../platform/database-provider';
 import { createRetryingTask, type TaskScope } from '../../state/retrying-task';
 import type { CircleService } from '../circle/circle-service';
 import { getDurationMinutes, isSessionActive } from '../circle/session-time';
-import { resolveOwnStatus } from './own-status';
+import { resolveOwnSessionState } from './own-session-state';
 import { STORED_PENDING_ACTIONS, type PendingAction } from './pending-action';
 
 /** A start that the server answers with one of these is dropped instead of retried. */
@@ -110,7 +110,8 @@ export async function openAwakeSessionService({
   }
 
   function getOwnSession(): AwakeSession | null {
-    return resolveOwnStatus(getConfirmedSession(), getActions(), serverClock.getTimeMs()).session;
+    return resolveOwnSessionState(getConfirmedSession(), getActions(), serverClock.getTimeMs())
+      .session;
   }
 
   function queueActions(actions: PendingAction[]): void {

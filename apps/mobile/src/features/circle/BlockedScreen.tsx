@@ -51,7 +51,8 @@ function BlockedList(): ReactElement {
   return (
     <>
       <Text color="textMuted">
-        They can’t see you, and they weren’t told. After unblocking, you each add the other again.
+        They can’t see you, and they weren’t told. If you unblock someone, you’ll both need to add
+        each other again.
       </Text>
       <Card>
         {userIds.map((userId) => (
@@ -64,7 +65,7 @@ function BlockedList(): ReactElement {
 
 function BlockedRow({ userId }: { userId: string }): ReactElement {
   const name = useContacts((state) => state.contactsByUserId.get(userId)?.displayName);
-  const unblock = useUnblockUser(userId);
+  const unblockMutation = useUnblockUser(userId);
   const missingNameText = useMissingNameText();
   return (
     <PersonRow
@@ -75,11 +76,11 @@ function BlockedRow({ userId }: { userId: string }): ReactElement {
           size="small"
           label="Unblock"
           accessibilityLabel={`Unblock ${name ?? missingNameText}`}
-          isBusy={unblock.isPending}
-          onPress={unblock.mutate}
+          isBusy={unblockMutation.isPending}
+          onPress={unblockMutation.mutate}
         />
       }
-      message={<ErrorMessage error={unblock.error} />}
+      message={<ErrorMessage error={unblockMutation.error} />}
     />
   );
 }

@@ -10,6 +10,9 @@ import { Touchable } from '../../ui/Touchable';
 import { useLayoutMode } from '../../ui/use-layout-mode';
 import { useMissingNameText } from './use-missing-name-text';
 
+/** Beside a button, a word of this length would be broken across lines. */
+const LONG_WORD_PATTERN = /[^\s-]{13}/;
+
 interface PersonRowProps {
   /** Undefined for someone who is not in the address book. */
   name: string | undefined;
@@ -28,7 +31,8 @@ export function PersonRow({ userId, action, message, ...summary }: PersonRowProp
   const navigation = useNavigation();
   const { hasLargeText } = useLayoutMode();
   const missingNameText = useMissingNameText();
-  const summaryStyle = [styles.summary, !hasLargeText && styles.flexible];
+  const isStacked = hasLargeText || LONG_WORD_PATTERN.test(summary.name ?? '');
+  const summaryStyle = [styles.summary, !isStacked && styles.flexible];
 
   function openFriendDetail(): void {
     if (userId !== undefined) {
@@ -39,7 +43,7 @@ export function PersonRow({ userId, action, message, ...summary }: PersonRowProp
 
   return (
     <View style={styles.container}>
-      <View style={[styles.content, !hasLargeText && styles.sideBySide]}>
+      <View style={[styles.content, !isStacked && styles.sideBySide]}>
         {userId === undefined ? (
           <View accessible style={summaryStyle}>
             <PersonSummary {...summary} />
@@ -69,7 +73,7 @@ function PersonSummary({
   statusColor = 'textMuted',
   statusGlyph,
   isAwake = false,
-}: PersonRowProps): ReactElement {
+}: Omit<PersonRowProps, 'userId' | 'action' | 'message'>): ReactElement {
   const { isNarrow } = useLayoutMode();
   const missingNameText = useMissingNameText();
   return (

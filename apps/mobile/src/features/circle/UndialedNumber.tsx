@@ -12,5 +12,5 @@ export function UndialedNumber({
   if (phoneNumber === null) {
     return null;
   }
-  return <Message tone="info" text={`The number is ${formatPhoneNumber(phoneNumber)}`} />;
+  return <Message tone="info" text={`The number is\n${formatPhoneNumber(phoneNumber)}`} />;
 }

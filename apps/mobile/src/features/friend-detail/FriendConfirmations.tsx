@@ -4,7 +4,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useEffect, type ReactElement } from 'react';
 
 import { Confirmation } from '../../ui/Confirmation';
-import { ErrorMessage } from '../../ui/Message';
 import { useCircleService } from '../circle/circle-context';
 import { UndialedNumber } from '../circle/UndialedNumber';
 import { useBlockUser } from '../circle/use-blocks';
@@ -50,28 +49,28 @@ export function CallConfirmation({ friend, onCancel }: FriendConfirmationProps):
 
 export function RemoveConfirmation({ friend, onCancel }: FriendConfirmationProps): ReactElement {
   const { removeLink } = useCircleService();
-  const remove = useMutation({ mutationFn: () => removeLink(friend.userId) });
+  const removeMutation = useMutation({ mutationFn: () => removeLink(friend.userId) });
   return (
     <DestructiveConfirmation
       title={`Remove ${getName(friend)}?`}
       description="Neither of you will see when the other is up. You can add them again later."
       label="Remove"
       busyLabel="Removing"
-      mutation={remove}
+      mutation={removeMutation}
       onCancel={onCancel}
     />
   );
 }
 
 export function BlockConfirmation({ friend, onCancel }: FriendConfirmationProps): ReactElement {
-  const block = useBlockUser(friend.userId);
+  const blockMutation = useBlockUser(friend.userId);
   return (
     <DestructiveConfirmation
       title={`Block ${getName(friend)}?`}
       description="You disappear from each other’s circles, and they can’t add you again. They aren’t told."
       label="Block"
       busyLabel="Blocking"
-      mutation={block}
+      mutation={blockMutation}
       onCancel={onCancel}
     />
   );
@@ -112,8 +111,7 @@ function DestructiveConfirmation({
         onPress: mutation.mutate,
       }}
       cancelLabel="Cancel"
-    >
-      <ErrorMessage error={mutation.error} />
-    </Confirmation>
+      error={mutation.error}
+    />
   );
 }

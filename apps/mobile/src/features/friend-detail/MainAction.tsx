@@ -23,18 +23,18 @@ export function MainAction({ friend, onConfirmCall }: MainActionProps): ReactEle
   const { userId, contact, relationship, session } = friend;
   const { shareReminder } = useSharing();
   const { callContact, undialedNumber } = useCall();
-  const addLink = useAddLink();
-  const unblock = useUnblockUser(userId);
+  const addLinkMutation = useAddLink();
+  const unblockMutation = useUnblockUser(userId);
 
   if (relationship === 'blocked') {
     return (
       <>
-        <ErrorMessage error={unblock.error} />
+        <ErrorMessage error={unblockMutation.error} />
         <Button
           variant="secondary"
           label="Unblock"
-          isBusy={unblock.isPending}
-          onPress={unblock.mutate}
+          isBusy={unblockMutation.isPending}
+          onPress={unblockMutation.mutate}
         />
       </>
     );
@@ -42,20 +42,20 @@ export function MainAction({ friend, onConfirmCall }: MainActionProps): ReactEle
   if (!contact) {
     return (
       <Text color="textMuted" isCentered>
-        Their name and Call return once Awake Now can see their number in your contacts.
+        Save their number in your contacts to see their name and call them.
       </Text>
     );
   }
   if (relationship === 'notAdded') {
     return (
       <>
-        <ErrorMessage error={addLink.error} />
+        <ErrorMessage error={addLinkMutation.error} />
         <Button
           glyph={UserRoundPlus}
           label="Add to circle"
           busyLabel="Adding"
-          isBusy={addLink.isPending}
-          onPress={() => addLink.mutate(contact)}
+          isBusy={addLinkMutation.isPending}
+          onPress={() => addLinkMutation.mutate(contact)}
         />
       </>
     );

@@ -12,11 +12,15 @@ import { AwakeControl } from '../awake-session/AwakeControl';
 
 export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
-  const { isShort } = useLayoutMode();
+  const { isShort, hasLargeText } = useLayoutMode();
   return (
     <View style={[styles.header, { gap: isShort ? spacing.md : spacing.xl }]}>
       <View style={styles.titleBar}>
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text
+          role="heading"
+          variant={hasLargeText ? 'smallHeading' : 'heading'}
+          style={styles.title}
+        >
           Awake Now
         </Text>
         <IconButton

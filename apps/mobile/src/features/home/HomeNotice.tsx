@@ -20,6 +20,8 @@ import { NotificationsOffNotice } from '../notifications/NotificationsOffNotice'
 import { useSettingsService } from '../settings/settings-context';
 import type { HomeNoticeName } from './home-items';
 
+const MUTUAL_RULE_TEXT = 'You’ll see each other once they add you too.';
+
 export function HomeNotice({ name }: { name: HomeNoticeName }): ReactElement {
   switch (name) {
     case 'offline':
@@ -33,27 +35,25 @@ export function HomeNotice({ name }: { name: HomeNoticeName }): ReactElement {
     case 'doNotDisturbOffer':
       return <DoNotDisturbOffer />;
     case 'loading':
-      return <SkeletonCard title="Finding your circle…" />;
+      return (
+        <View style={styles.section}>
+          <SkeletonCard title="Finding your circle…" />
+        </View>
+      );
     case 'notLoaded':
       return (
         <StreetMessage
-          title="Your circle is on its way"
-          description="It appears once you’re online."
+          title="Waiting to connect"
+          description="Your circle appears once you’re online."
         />
       );
     case 'nobodyAwake':
-      return (
-        <StreetMessage
-          title="All quiet for now"
-          description="A friend who’s up will appear at the top."
-        />
-      );
+      return <StreetMessage title="All quiet for now" description="Nobody else is up right now." />;
+    case 'onlyWaiting':
+      return <StreetMessage title="Almost there" description={MUTUAL_RULE_TEXT} />;
     case 'emptyCircle':
       return (
-        <StreetMessage
-          title="Your circle is empty — add someone"
-          description="You’ll see each other once they add you too."
-        />
+        <StreetMessage title="Your circle is empty — add someone" description={MUTUAL_RULE_TEXT} />
       );
   }
 }
@@ -105,11 +105,9 @@ function ContactsRevokedCard(): ReactElement {
 function StreetMessage(texts: { title: string; description: string }): ReactElement {
   const { isShort, hasLargeText } = useLayoutMode();
   return (
-    <View style={styles.streetMessage}>
+    <View style={styles.section}>
       {!isShort && !hasLargeText && <Street hasSky={false} hasLitWindows={false} />}
-      <View style={!hasLargeText && styles.narrowColumn}>
-        <Heading {...texts} isCentered />
-      </View>
+      <Heading {...texts} isCentered />
     </View>
   );
 }
@@ -123,6 +121,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   icon: { alignItems: 'center', marginBottom: -spacing.sm },
-  streetMessage: { paddingTop: spacing.sm },
-  narrowColumn: { alignSelf: 'center', maxWidth: 280 },
+  section: { paddingTop: spacing.sm },
 });

@@ -12,7 +12,7 @@ import { useContactDirectory } from '../contacts/contacts-context';
 export function JoinedInviteeNotice({ contact }: { contact: MatchedContact }): ReactElement {
   const { clearInvite } = useContactDirectory();
   const { recordError } = useErrorLog();
-  const addLink = useAddLink();
+  const addLinkMutation = useAddLink();
   return (
     <Notice
       glyph={Sparkles}
@@ -20,13 +20,13 @@ export function JoinedInviteeNotice({ contact }: { contact: MatchedContact }): R
       description="Your invite worked."
       onDismiss={() => void clearInvite(contact.userId).catch(recordError)}
     >
-      <ErrorMessage error={addLink.error} />
+      <ErrorMessage error={addLinkMutation.error} />
       <Button
         size="small"
         label="Add"
         accessibilityLabel={`Add ${contact.displayName}`}
-        isBusy={addLink.isPending}
-        onPress={() => addLink.mutate(contact)}
+        isBusy={addLinkMutation.isPending}
+        onPress={() => addLinkMutation.mutate(contact)}
       />
     </Notice>
   );

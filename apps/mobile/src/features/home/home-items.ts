@@ -9,6 +9,7 @@ export type HomeNoticeName =
   | 'notificationsOff'
   | 'doNotDisturbOffer'
   | 'nobodyAwake'
+  | 'onlyWaiting'
   | 'loading'
   | 'notLoaded'
   | 'emptyCircle';
@@ -37,9 +38,14 @@ export function buildHomeItems(state: HomeState): HomeItem[] {
   const { members, connectionStatus, openedSessionId } = state;
   const isOffline = connectionStatus === 'offline';
   if (members === null) {
-    return buildNotices({ offline: isOffline, notLoaded: isOffline, loading: !isOffline });
+    return [
+      ...buildNotice('offline', isOffline),
+      ...buildNotice('notLoaded', isOffline),
+      ...buildNotice('loading', !isOffline),
+    ];
   }
   const { awake, notAwake, waiting } = groupMembers(members);
+  const joinedInvitees = buildJoinedInvitees(state.joinedInvitees, members);
   const hasMutualMember = members.length > waiting.length;
   const isOpenedSessionActive = awake.some(({ session }) => session?.id === openedSessionId);
   // The cache may predate the session, so only a live circle shows that it is over.
@@ -47,25 +53,26 @@ export function buildHomeItems(state: HomeState): HomeItem[] {
     openedSessionId !== null && !isOpenedSessionActive && connectionStatus === 'live';
 
   return [
-    ...buildNotices({ offline: isOffline, staleNotification: isNotificationStale }),
+    ...buildNotice('offline', isOffline),
+    ...buildNotice('staleNotification', isNotificationStale),
     ...buildAwakeSection(awake, openedSessionId),
-    ...buildJoinedInvitees(state.joinedInvitees, members),
-    ...buildNotices({
-      contactsRevoked: !state.hasContactsAccess && members.length > 0,
-      notificationsOff: state.isNotificationPermissionMissing,
-      doNotDisturbOffer: hasMutualMember && !state.hasSeenDoNotDisturbGuide,
-      emptyCircle: members.length === 0,
-    }),
+    ...joinedInvitees,
+    ...buildNotice('contactsRevoked', !state.hasContactsAccess && members.length > 0),
+    ...buildNotice('notificationsOff', state.isNotificationPermissionMissing),
+    ...buildNotice('doNotDisturbOffer', hasMutualMember && !state.hasSeenDoNotDisturbGuide),
+    ...buildNotice('emptyCircle', members.length === 0 && joinedInvitees.length === 0),
     ...buildMemberSection('Your circle', notAwake),
     ...buildMemberSection('Waiting for them to add you', waiting),
-    ...buildNotices({ nobodyAwake: hasMutualMember && awake.length === 0 && !isOffline }),
+    ...buildNotice(
+      'nobodyAwake',
+      hasMutualMember && awake.length === 0 && connectionStatus === 'live',
+    ),
+    ...buildNotice('onlyWaiting', !hasMutualMember && waiting.length + joinedInvitees.length > 0),
   ];
 }
 
-function buildNotices(visibility: Partial<Record<HomeNoticeName, boolean>>): HomeItem[] {
-  return (Object.keys(visibility) as HomeNoticeName[])
-    .filter((name) => visibility[name])
-    .map((name) => ({ type: 'notice', key: name, name }));
+function buildNotice(name: HomeNoticeName, isVisible: boolean): HomeItem[] {
+  return isVisible ? [{ type: 'notice', key: name, name }] : [];
 }
 
 function buildAwakeSection(members: NamedMember[], openedSessionId: string | null): HomeItem[] {

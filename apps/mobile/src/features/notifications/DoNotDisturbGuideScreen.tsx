@@ -45,7 +45,7 @@ function StepList({ title, steps }: { title: string; steps: string[] }): ReactEl
       <Card>
         {steps.map((step, index) => (
           <View key={step} accessible style={styles.step}>
-            <Text variant="initial" color="accent" isCentered style={styles.stepNumber}>
+            <Text variant="smallHeading" color="accent" isCentered style={styles.stepNumber}>
               {index + 1}
             </Text>
             <Text style={styles.stepText}>{step}</Text>

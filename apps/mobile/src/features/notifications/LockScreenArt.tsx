@@ -12,15 +12,16 @@ import { colors, radii, sizes, spacing } from '../../ui/theme';
 import { useLayoutMode } from '../../ui/use-layout-mode';
 
 export function LockScreenArt(): ReactElement {
-  const { isShort } = useLayoutMode();
+  const { isShort, hasLargeText } = useLayoutMode();
+  const hasFrame = !isShort && !hasLargeText;
   return (
     <View
       accessible
       role="img"
       aria-label={`A lock screen with one silent notification: ${NOTIFICATION_TITLE}`}
-      style={!isShort && styles.lockScreen}
+      style={hasFrame && styles.lockScreen}
     >
-      {!isShort && (
+      {hasFrame && (
         <View style={styles.clock}>
           <Stars />
           <Icon glyph={Lock} color="textMuted" size={sizes.smallIcon} />
@@ -30,9 +31,11 @@ export function LockScreenArt(): ReactElement {
         </View>
       )}
       <View style={styles.notification}>
-        <View style={styles.appIcon}>
-          <Crescent size={sizes.icon} />
-        </View>
+        {!hasLargeText && (
+          <View style={styles.appIcon}>
+            <Crescent size={sizes.icon} />
+          </View>
+        )}
         <View style={styles.texts}>
           <Text variant="button">{NOTIFICATION_TITLE}</Text>
           <Text variant="caption" color="textMuted">
@@ -64,6 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceRaised,
   },
-  appIcon: { padding: 10, borderRadius: spacing.md, backgroundColor: colors.background },
+  appIcon: { padding: 10, borderRadius: radii.cell, backgroundColor: colors.background },
   texts: { flex: 1 },
 });

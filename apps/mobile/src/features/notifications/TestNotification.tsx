@@ -14,7 +14,7 @@ const DELAY_SECONDS = 10;
 export function TestNotification(): ReactElement {
   const { pushChannel } = useDependencies();
   const isPermissionMissing = useIsNotificationPermissionMissing();
-  const schedule = useMutation({
+  const scheduleMutation = useMutation({
     mutationFn: () => pushChannel.scheduleTestNotification(DELAY_SECONDS),
   });
   if (isPermissionMissing) {
@@ -22,18 +22,18 @@ export function TestNotification(): ReactElement {
   }
   return (
     <>
-      {schedule.isSuccess && (
+      {scheduleMutation.isSuccess && (
         <Message
           tone="success"
           text={`Lock your phone now. In ${DELAY_SECONDS} seconds, wake the screen and look for the note.`}
         />
       )}
-      <ErrorMessage error={schedule.error} />
+      <ErrorMessage error={scheduleMutation.error} />
       <Button
         variant="secondary"
         glyph={BellOff}
         label="Send a silent test"
-        onPress={schedule.mutate}
+        onPress={scheduleMutation.mutate}
       />
     </>
   );

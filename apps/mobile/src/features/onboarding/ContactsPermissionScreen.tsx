@@ -6,6 +6,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
 import { Medallion } from '../../ui/art/Medallion';
+import { BottomGroup } from '../../ui/BottomGroup';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -19,7 +20,7 @@ export function ContactsPermissionScreen(): ReactElement {
   const { requestPermission } = useContactDirectory();
   const permission = useContacts((state) => state.permission);
   const openNextScreen = (): void => navigation.navigate('NotificationPermission');
-  const request = useMutation({
+  const requestMutation = useMutation({
     mutationFn: () => requestPermission(),
     onSuccess: (answer) => {
       if (hasContactsAccess(answer)) {
@@ -28,16 +29,14 @@ export function ContactsPermissionScreen(): ReactElement {
     },
   });
 
-  const hasAnswer = request.isSuccess || request.isError;
+  const hasAnswer = requestMutation.isSuccess || requestMutation.isError;
   if (hasAnswer && !hasContactsAccess(permission)) {
     return (
-      <Screen
-        hasHeader={false}
-        footer={
-          <Button variant="plain" label="Continue without contacts" onPress={openNextScreen} />
-        }
-      >
+      <Screen hasHeader={false}>
         <ContactsNeeded />
+        <BottomGroup>
+          <Button variant="plain" label="Continue without contacts" onPress={openNextScreen} />
+        </BottomGroup>
       </Screen>
     );
   }
@@ -46,7 +45,7 @@ export function ContactsPermissionScreen(): ReactElement {
       art={<Medallion glyph={BookUser} />}
       title="Find your people"
       description="Your contacts show which friends are on the app."
-      onRequest={request.mutate}
+      onRequest={requestMutation.mutate}
     >
       <Row glyph={Smartphone} title="Stays on your phone" description="Every name and number" />
       <Row

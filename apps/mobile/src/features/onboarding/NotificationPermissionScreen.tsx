@@ -14,7 +14,7 @@ export function NotificationPermissionScreen(): ReactElement {
   const account = useAccount();
   const { completeOnboarding } = useAuthService();
   const { requestPermission } = useNotificationService();
-  const request = useMutation({
+  const requestMutation = useMutation({
     mutationFn: () => requestPermission(),
     onSettled: () => completeOnboarding(account),
   });
@@ -23,7 +23,7 @@ export function NotificationPermissionScreen(): ReactElement {
       art={<LockScreenArt />}
       title="It never wakes you"
       description="When a friend is up, one quiet note waits on your lock screen."
-      onRequest={request.mutate}
+      onRequest={requestMutation.mutate}
     >
       <Row glyph={BellOff} title="No sound, buzz or banner" />
       <Row glyph={EyeOff} title="No name until you open it" />

@@ -28,7 +28,7 @@ export function ReportNoteScreen(): ReactElement {
       }
     >
       <Text color="textMuted">
-        Tell us what happened, and please leave names out. You’ll see everything before it’s sent.
+        Tell us what happened, and please leave names out. You’ll see it all before it goes.
       </Text>
       <Section title="Your note (optional)">
         <TextField

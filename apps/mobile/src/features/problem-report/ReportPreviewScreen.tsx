@@ -4,6 +4,7 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactElement } from 'react';
 
 import { useApi } from '../../api/api-context';
+import { BottomGroup } from '../../ui/BottomGroup';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -20,35 +21,16 @@ export function ReportPreviewScreen(): ReactElement {
   const navigation = useNavigation();
   const { note, setNote } = useNoteDraft();
   const report = useProblemReport(note);
-  const send = useMutation({
+  const sendMutation = useMutation({
     mutationFn: () => api.sendProblemReport(report),
     onSuccess: () => setNote(''),
   });
 
-  if (send.isSuccess) {
+  if (sendMutation.isSuccess) {
     return <ReportSent />;
   }
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorMessage error={send.error} />
-          <Button
-            label="Send report"
-            busyLabel="Sending"
-            isBusy={send.isPending}
-            onPress={send.mutate}
-          />
-          <Button
-            variant="plain"
-            size="small"
-            label="Edit note"
-            isDisabled={send.isPending}
-            onPress={() => navigation.goBack()}
-          />
-        </>
-      }
-    >
+    <Screen>
       <Text color="textMuted">
         This is everything we’ll receive. No contacts or private data are added.
       </Text>
@@ -65,6 +47,22 @@ export function ReportPreviewScreen(): ReactElement {
           <Row title="Recent errors" value={report.errorCodes.join(', ') || 'None'} />
         </Card>
       </Section>
+      <BottomGroup>
+        <ErrorMessage error={sendMutation.error} />
+        <Button
+          label="Send report"
+          busyLabel="Sending"
+          isBusy={sendMutation.isPending}
+          onPress={sendMutation.mutate}
+        />
+        <Button
+          variant="plain"
+          size="small"
+          label="Edit note"
+          isDisabled={sendMutation.isPending}
+          onPress={() => navigation.goBack()}
+        />
+      </BottomGroup>
     </Screen>
   );
 }

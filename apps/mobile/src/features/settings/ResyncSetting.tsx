@@ -14,11 +14,11 @@ export function ResyncSetting(): ReactElement {
   const { resyncContacts } = useContactDirectory();
   const allowContacts = useAllowContacts();
   const hasAccess = useContacts((state) => hasContactsAccess(state.permission));
-  const resync = useMutation({ mutationFn: () => resyncContacts() });
+  const resyncMutation = useMutation({ mutationFn: () => resyncContacts() });
 
   function startResync(): void {
-    if (!resync.isPending) {
-      resync.mutate();
+    if (!resyncMutation.isPending) {
+      resyncMutation.mutate();
     }
   }
 
@@ -30,14 +30,14 @@ export function ResyncSetting(): ReactElement {
       <Row
         glyph={RefreshCw}
         title="Resync contacts"
-        trailing={resync.isPending && <BusyDots />}
+        trailing={resyncMutation.isPending && <BusyDots />}
         onPress={startResync}
       />
-      {!resync.isIdle && (
+      {!resyncMutation.isIdle && (
         <View style={styles.outcome}>
-          {resync.isPending && <Message tone="pending" text="Checking your contacts…" />}
-          {resync.isSuccess && <Message tone="success" text="Contacts are up to date." />}
-          <ErrorMessage error={resync.error} />
+          {resyncMutation.isPending && <Message tone="pending" text="Checking your contacts…" />}
+          {resyncMutation.isSuccess && <Message tone="success" text="Contacts are up to date." />}
+          <ErrorMessage error={resyncMutation.error} />
         </View>
       )}
     </>

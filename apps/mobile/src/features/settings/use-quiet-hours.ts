@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, type QuietHours } from '@awake-now/protocol';
+import type { QuietHours } from '@awake-now/protocol';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -15,14 +15,13 @@ interface QuietHoursForm {
   retrySave: () => void;
 }
 
-export function useQuietHours(): QuietHoursForm {
+export function useQuietHours(savedQuietHours: QuietHours): QuietHoursForm {
   const { changeSettings, failureStore, syncSettings } = useSettingsService();
-  const { serverSettings, unsentPatch } = useSettings((state) => state);
+  const unsentQuietHours = useSettings((state) => state.unsentPatch?.quietHours);
   const { error } = useStore(failureStore);
   const [invalidDraft, setInvalidDraft] = useState<QuietHours | null>(null);
-  const isUnsent = unsentPatch?.quietHours !== undefined;
-  const validQuietHours =
-    unsentPatch?.quietHours ?? (serverSettings ?? DEFAULT_SETTINGS).quietHours;
+  const isUnsent = unsentQuietHours !== undefined;
+  const validQuietHours = unsentQuietHours ?? savedQuietHours;
   const quietHours = invalidDraft ?? validQuietHours;
 
   function changeQuietHours(change: Partial<QuietHours>): void {

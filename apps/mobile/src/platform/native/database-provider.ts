@@ -1,10 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import {
-  deleteDatabaseAsync,
-  openDatabaseAsync,
-  type SQLiteDatabase,
-  type SQLiteStatement,
-} from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { DatabaseProvider, LocalDatabase, SqlStatement } from '../database-provider';
 
@@ -60,26 +55,11 @@ async function runTransaction(
   connection: SQLiteDatabase,
   statements: SqlStatement[],
 ): Promise<void> {
-  await connection.withTransactionAsync(() => executeStatements(connection, statements));
+  await connection.withTransactionAsync(async () => {
+    for (const { sql, parameters = [] } of statements) {
+      await connection.runAsync(sql, parameters);
+    }
+  });
   // `secure_delete` does not erase the earlier copies of a row in the write-ahead log.
   await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
-}
-
-/** Prepares each distinct SQL text once, so that a statement costs one native call, not three. */
-async function executeStatements(
-  connection: SQLiteDatabase,
-  statements: SqlStatement[],
-): Promise<void> {
-  const preparedStatements = new Map<string, SQLiteStatement>();
-  try {
-    for (const { sql, parameters = [] } of statements) {
-      const statement = preparedStatements.get(sql) ?? (await connection.prepareAsync(sql));
-      preparedStatements.set(sql, statement);
-      await statement.executeAsync(parameters);
-    }
-  } finally {
-    await Promise.all(
-      [...preparedStatements.values()].map((statement) => statement.finalizeAsync()),
-    );
-  }
 }

@@ -9,8 +9,6 @@ export function createSheetPresentation(): SheetPresentation {
       sheetAllowedDetents: 'fitToContents',
       sheetCornerRadius: radii.sheet,
       sheetGrabberVisible: true,
-      // Replaces iOS's translucent glass with the screen's background color.
-      sheetBackgroundEffect: 'color',
       contentStyle: { backgroundColor: colors.surface },
     },
   };

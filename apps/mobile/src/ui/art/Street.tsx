@@ -33,7 +33,7 @@ interface StreetProps {
 
 /** A street at night. It extends over the screen's margins. */
 export function Street({ hasSky, hasLitWindows }: StreetProps): ReactElement {
-  const id = useId();
+  const idPrefix = useId();
   const { width } = useWindowDimensions();
   const top = hasSky ? 0 : SKY_HEIGHT;
   const height = ART_HEIGHT - top;
@@ -41,8 +41,8 @@ export function Street({ hasSky, hasLitWindows }: StreetProps): ReactElement {
   function renderLight(center: string, path: string, haloRadius: number): ReactElement {
     return (
       <G key={center} transform={`translate(${center})`}>
-        <Circle r={haloRadius} fill={`url(#${id}halo)`} />
-        <Path d={path} fill={`url(#${id}light)`} />
+        <Circle r={haloRadius} fill={`url(#${idPrefix}halo)`} />
+        <Path d={path} fill={`url(#${idPrefix}light)`} />
       </G>
     );
   }
@@ -60,18 +60,18 @@ export function Street({ hasSky, hasLitWindows }: StreetProps): ReactElement {
         viewBox={`0 ${top} ${ART_WIDTH} ${height}`}
       >
         <Defs>
-          <LightGradient id={`${id}light`} />
-          <RadialGradient id={`${id}halo`}>
+          <LightGradient id={`${idPrefix}light`} />
+          <RadialGradient id={`${idPrefix}halo`}>
             <Stop offset="0" stopColor={colors.accent} stopOpacity={0.32} />
             <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
           </RadialGradient>
-          <LinearGradient id={`${id}wall`} x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient id={`${idPrefix}wall`} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.artWall} />
             <Stop offset="1" stopColor={colors.artWall} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         {HOUSE_PATHS.map((path) => (
-          <Path key={path} d={path} fill={`url(#${id}wall)`} />
+          <Path key={path} d={path} fill={`url(#${idPrefix}wall)`} />
         ))}
         {WINDOW_CENTERS.map((center) => (
           <Path

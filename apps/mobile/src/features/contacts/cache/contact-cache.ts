@@ -23,7 +23,7 @@ export class ContactCache {
   private readonly matches = new Map<string, CachedMatch>();
   private invites: Invites = new Map();
   private addressBook: AddressBook | null = null;
-  private lastUpdate: Promise<void> = Promise.resolve();
+  private updateQueue: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly database: LocalDatabase,
@@ -124,8 +124,8 @@ export class ContactCache {
   }
 
   private enqueueUpdate(runUpdate: () => Promise<void>): Promise<void> {
-    this.lastUpdate = this.lastUpdate.then(runUpdate, runUpdate);
-    return this.lastUpdate;
+    this.updateQueue = this.updateQueue.then(runUpdate, runUpdate);
+    return this.updateQueue;
   }
 
   /** Until the address book is read, an earlier match is the only source of the name. */

@@ -25,7 +25,7 @@ export async function readNumberRows(database: LocalDatabase): Promise<NumberRow
   return rows;
 }
 
-/** The rows travel as one JSON parameter, so a batch costs one native call. */
+/** The rows are passed as one JSON parameter, so a batch costs one native call. */
 export function buildInsertNumbersStatement(rows: NumberRow[]): SqlStatement {
   return {
     sql: `INSERT OR REPLACE INTO number_cache (saved_number, dial_number, phone_hash, matched_at_ms)

@@ -5,7 +5,7 @@ import type { Person } from '../contact-directory';
 import { splitIntoBatches } from '../split-into-batches';
 import type { ProgressListener, SyncDependencies, SyncMode } from './sync-dependencies';
 
-const REMATCH_INTERVAL_MS = 30 * MS_PER_SECOND;
+const MIN_REMATCH_AGE_MS = 30 * MS_PER_SECOND;
 const DEFAULT_RETRY_AFTER_SECONDS = 3600;
 
 /**
@@ -50,7 +50,7 @@ export class ContactMatcher {
     const phoneHashes = [...new Set(unmatchedHashes)].filter(
       (phoneHash) =>
         !this.rematchingPhoneHashes.has(phoneHash) &&
-        this.isMatchDue(phoneHash, REMATCH_INTERVAL_MS),
+        this.isMatchDue(phoneHash, MIN_REMATCH_AGE_MS),
     );
     phoneHashes.forEach((phoneHash) => this.rematchingPhoneHashes.add(phoneHash));
     try {

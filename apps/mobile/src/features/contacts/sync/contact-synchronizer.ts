@@ -15,7 +15,7 @@ const READ_PROGRESS_SHARE = 0.6;
 /** Runs one sync at a time, and publishes its permission, progress and failure. */
 export class ContactSynchronizer {
   private snapshot: AddressBookSnapshot | null = null;
-  private lastResult: Promise<AppError | null> = Promise.resolve(null);
+  private syncQueue: Promise<AppError | null> = Promise.resolve(null);
   private queuedSync: { mode: SyncMode } | null = null;
 
   constructor(
@@ -28,14 +28,14 @@ export class ContactSynchronizer {
     if (!this.queuedSync) {
       const queuedSync = { mode };
       this.queuedSync = queuedSync;
-      this.lastResult = this.lastResult.then(() => {
+      this.syncQueue = this.syncQueue.then(() => {
         this.queuedSync = null;
         return this.runSync(queuedSync.mode);
       });
     } else if (mode === 'full') {
       this.queuedSync.mode = mode;
     }
-    return this.lastResult;
+    return this.syncQueue;
   }
 
   private async runSync(mode: SyncMode): Promise<AppError | null> {

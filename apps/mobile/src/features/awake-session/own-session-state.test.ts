@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { buildSession, parseTime } from '../../../../../test/support/services/service-fixture';
-import { resolveOwnStatus } from './own-status';
+import { resolveOwnSessionState } from './own-session-state';
 
 const ACTIVE = buildSession('active', '03:10', '03:40');
 const EXPIRED = buildSession('expired', '02:00', '02:30');
@@ -17,7 +17,7 @@ test.each([
   ['a queued end', ACTIVE, [END], null, false],
   ['a queued end of an expired session', EXPIRED, [{ ...END, session: EXPIRED }], null, true],
 ])('resolves %s', (_description, confirmedSession, pendingActions, session, isConfirmed) => {
-  const status = resolveOwnStatus(confirmedSession, pendingActions, parseTime('03:20'));
+  const state = resolveOwnSessionState(confirmedSession, pendingActions, parseTime('03:20'));
 
-  expect(status).toEqual({ session, isConfirmed });
+  expect(state).toEqual({ session, isConfirmed });
 });

@@ -13,7 +13,7 @@ const MAX_CONTENT_FRACTION = 0.82;
 /** Wide enough that no line of the content wraps before it is measured. */
 const MEASURING_WIDTH = 600;
 
-export function useDialDiameter(): number {
+export function useDiscDiameter(): number {
   const { width } = useWindowDimensions();
   const { isShort, hasLargeText } = useLayoutMode();
   if (hasLargeText) {
@@ -23,9 +23,9 @@ export function useDialDiameter(): number {
 }
 
 /** Centres text on the round face of the main button, and shrinks it if it would not fit. */
-export function DialContent({ children }: { children: ReactNode }): ReactElement {
-  const diameter = useDialDiameter();
-  const [contentSize, setContentSize] = useState(0);
+export function DiscContent({ children }: { children: ReactNode }): ReactElement {
+  const diameter = useDiscDiameter();
+  const [contentSize, setContentSize] = useState(1);
   const scale = Math.min(1, (diameter * MAX_CONTENT_FRACTION) / contentSize);
   return (
     <MotionView motion="fade" style={[StyleSheet.absoluteFill, styles.face]}>

@@ -3,19 +3,19 @@ import type { AwakeSession } from '@awake-now/protocol';
 import { isSessionActive } from '../circle/session-time';
 import type { PendingAction } from './pending-action';
 
-export interface OwnStatus {
+export interface OwnSessionState {
   /** Null if the user is not up. */
   session: AwakeSession | null;
-  /** False while the circle may still see an earlier status. */
+  /** False while the circle may still see an earlier state. */
   isConfirmed: boolean;
 }
 
-/** Returns the status that the user will have once `pendingActions` have been sent. */
-export function resolveOwnStatus(
+/** Returns the state that the user will have once `pendingActions` have been sent. */
+export function resolveOwnSessionState(
   confirmedSession: AwakeSession | null,
   pendingActions: PendingAction[],
   timeMs: number,
-): OwnStatus {
+): OwnSessionState {
   const latestAction = pendingActions
     .filter(({ session }) => isSessionActive(session, timeMs))
     .pop();
