@@ -1,4 +1,4 @@
-import { createHash, createHmac, type KeyObject } from 'node:crypto';
+import { createHmac, hash, type KeyObject } from 'node:crypto';
 
 import type { ServerDependencies } from '../server-dependencies';
 
@@ -7,14 +7,18 @@ export type Secrets = Pick<ServerDependencies, 'phoneHashPepper' | 'hmacSecret'>
 type HmacDomain = 'phone' | 'code' | 'ip' | 'fingerprint';
 
 export function computeSha256(value: string): Buffer {
-  return createHash('sha256').update(value).digest();
+  return hash('sha256', value, 'buffer');
 }
 
 /** `domain` separates the uses of the one secret, so a digest of one kind never equals another. */
-export function computeHmac(
+export function createDomainHmac(
   { hmacSecret }: { hmacSecret: string | KeyObject },
   domain: HmacDomain,
   value: string,
-): Buffer {
-  return createHmac('sha256', hmacSecret).update(`${domain}:${value}`).digest();
+): ReturnType<typeof createHmac> {
+  return createHmac('sha256', hmacSecret).update(`${domain}:${value}`);
+}
+
+export function computeHmac(secrets: Secrets, domain: HmacDomain, value: string): Buffer {
+  return createDomainHmac(secrets, domain, value).digest();
 }

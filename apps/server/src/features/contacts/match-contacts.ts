@@ -1,6 +1,6 @@
 import type { ContactMatch } from '@awake-now/protocol';
 
-import { computePhoneHmacs } from '../../crypto/phone-hmac';
+import { computeHexPhoneHmacs } from '../../crypto/phone-hmac';
 import { consumeRateLimit } from '../../rate-limits/rate-limits';
 import type { ServerContext } from '../../server-context';
 import type { Caller } from '../auth/caller';
@@ -28,7 +28,7 @@ export async function findVisibleUsers(
 ): Promise<ContactMatch[]> {
   const rows = await matchPhoneHmacsStatement.execute(context.database, {
     userId: caller.userId,
-    phoneHmacs: computePhoneHmacs(context, phoneHashes),
+    hexPhoneHmacs: computeHexPhoneHmacs(context, phoneHashes),
   });
   const userIdByIndex = new Map(rows.map((row) => [row.inputIndex, row.userId]));
   return phoneHashes.flatMap((phoneHash, index) => {
