@@ -7,9 +7,10 @@ import { listPendingSessionKeys } from './delivery-queries';
 import { listPlatformChannels, type PlatformChannel } from './platform-channels';
 import { getPushQueueName } from './push-queues';
 
-const WORKER_OPTIONS = {
-  localConcurrency: 5,
-  batchSize: 20,
+/** A new job wakes every worker of every process, so few workers take large batches. */
+export const WORKER_OPTIONS = {
+  localConcurrency: 2,
+  batchSize: 100,
   burstWhenBatchFull: true,
   pollingIntervalSeconds: 0.5,
   notifyPollingIntervalSeconds: 1,
