@@ -6,8 +6,6 @@ import type { Queryable } from './database';
 const PARAMETER_PATTERN = /(?<!:):([a-z]\w*)/g;
 
 export interface PreparedStatement<Parameters, Row> {
-  /** The SQL with `:name` parameters, which is also pgbench's syntax. */
-  sql: string;
   execute: (database: Queryable, parameters: Parameters) => Promise<Row[]>;
 }
 
@@ -27,7 +25,6 @@ export function defineStatement<Parameters, Row extends QueryResultRow = never>(
     return `$${parameterNames.indexOf(parameterName) + 1}`;
   });
   return {
-    sql,
     execute: async (database, parameters) => {
       const values = parameterNames.map((parameterName) => parameters[parameterName]);
       const { rows } = await database.$client.query<Row>({ name, text, values });

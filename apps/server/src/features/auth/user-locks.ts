@@ -3,7 +3,7 @@ import { defineStatement } from '../../database/prepared-statement';
 import { createInvalidAuthTokenError, type Caller } from './caller';
 
 /** The fixed order prevents a deadlock between two users who act on each other. */
-export const lockUsersStatement = defineStatement<
+const lockUsersStatement = defineStatement<
   { userId: string; otherUserId: string },
   { id: string; authTokenHash: Buffer | null }
 >(

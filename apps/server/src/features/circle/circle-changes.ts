@@ -12,7 +12,7 @@ const notifyUsersStatement = defineStatement<{ userIds: string[] }>(
   `SELECT count(pg_notify('${CHANNEL_NAME}', user_id)) FROM unnest(:userIds::text[]) AS user_id`,
 );
 
-export const notifyUserAndMutualsStatement = defineStatement<{ userId: string }>(
+const notifyUserAndMutualsStatement = defineStatement<{ userId: string }>(
   'notify_user_and_mutuals',
   `SELECT count(pg_notify('${CHANNEL_NAME}', recipient.id::text))
    FROM (
