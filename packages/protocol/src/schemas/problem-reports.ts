@@ -9,7 +9,18 @@ const storableTextSchema = z
   .string()
   .refine((text) => !text.includes('\0'), 'must not contain a NUL character');
 
-const deviceDetailSchema = storableTextSchema.max(LIMITS.maxDeviceDetailLength);
+/** `maxLength` is in code points. zod's `max` would count an emoji as two UTF-16 code units. */
+function createTextSchema(maxLength: number): z.ZodString {
+  return storableTextSchema
+    .check(({ value, issues }) => {
+      if (Array.from(value).length > maxLength) {
+        issues.push({ code: 'too_big', origin: 'string', maximum: maxLength, input: value });
+      }
+    })
+    .meta({ maxLength });
+}
+
+const deviceDetailSchema = createTextSchema(LIMITS.maxDeviceDetailLength);
 
 export const problemReportSchema = z.object({
   id: idSchema,
@@ -17,6 +28,6 @@ export const problemReportSchema = z.object({
   osVersion: deviceDetailSchema,
   deviceModel: deviceDetailSchema,
   errorCodes: z.array(errorCodeSchema).max(LIMITS.maxReportedErrorCodeCount),
-  note: storableTextSchema.max(LIMITS.maxNoteLength),
+  note: createTextSchema(LIMITS.maxNoteLength),
 });
 export type ProblemReport = z.infer<typeof problemReportSchema>;
