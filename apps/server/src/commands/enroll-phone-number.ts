@@ -1,6 +1,7 @@
 import { enrollPhoneNumber } from '../features/auth/enrollment-queries';
 import { parseEnrollmentArguments } from './enrollment-arguments';
-import { queryDatabase, runCommand } from './run-command';
+import { queryDatabase } from './query-database';
+import { runCommand } from './run-command';
 
 await runCommand(async () => {
   const enrollment = parseEnrollmentArguments(process.argv.slice(2));

@@ -4,7 +4,7 @@ import { formatProblemReports } from './format-problem-reports';
 
 const REPORT = {
   id: '5f0c1f4e-8a7b-4c3d-9e2f-1a2b3c4d5e6f',
-  createdAt: new Date('2027-01-09T03:10:00Z'),
+  createdOn: new Date('2027-01-09'),
   appVersion: '1.0.0',
   osVersion: 'iOS 26.1',
   deviceModel: 'iPhone 15',
@@ -16,7 +16,7 @@ test('prints every field of a report', () => {
   const text = formatProblemReports([REPORT]);
 
   expect(text.split('\n')).toEqual([
-    '2027-01-09T03:10:00.000Z  5f0c1f4e-8a7b-4c3d-9e2f-1a2b3c4d5e6f',
+    '2027-01-09  5f0c1f4e-8a7b-4c3d-9e2f-1a2b3c4d5e6f',
     '  App version:  1.0.0',
     '  OS version:   iOS 26.1',
     '  Device model: iPhone 15',

@@ -1,4 +1,5 @@
 import type { StoredProblemReport } from '../features/problem-reports/problem-report-queries';
+import { formatUtcDate } from '../utc-date';
 
 /** The characters that can start an escape sequence, move the cursor or reorder a line. */
 const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]/gu;
@@ -11,7 +12,7 @@ export function formatProblemReports(reports: StoredProblemReport[]): string {
 function formatReport(report: StoredProblemReport): string {
   const noteLines = report.note === '' ? [] : report.note.split(/\r?\n/);
   return [
-    `${report.createdAt.toISOString()}  ${report.id}`,
+    `${formatUtcDate(report.createdOn)}  ${report.id}`,
     `  App version:  ${report.appVersion}`,
     `  OS version:   ${report.osVersion}`,
     `  Device model: ${report.deviceModel}`,

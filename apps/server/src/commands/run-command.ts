@@ -1,10 +1,4 @@
-import { loadEnvironment, parseEnvironment } from '../configuration/environment';
-import { databaseVariablesSchema } from '../configuration/server-configuration';
 import { formatStartupError } from '../configuration/startup-error';
-import type { Secrets } from '../crypto/digests';
-import type { Database } from '../database/database';
-import { closeDatabase, openDatabase } from '../database/open-database';
-import { createLogger } from '../logger';
 
 /** Prints the text that `command` returns, or prints its error and sets the exit code to 1. */
 export async function runCommand(command: () => Promise<string>): Promise<void> {
@@ -13,23 +7,5 @@ export async function runCommand(command: () => Promise<string>): Promise<void> 
   } catch (error) {
     console.error(formatStartupError(error));
     process.exitCode = 1;
-  }
-}
-
-/** Runs `query` on the configured database. Like the server, it refuses a changed secret. */
-export async function queryDatabase<Result>(
-  query: (database: Database, secrets: Secrets) => Promise<Result>,
-): Promise<Result> {
-  const variables = parseEnvironment(databaseVariablesSchema, loadEnvironment());
-  const secrets = {
-    phoneHashPepper: variables.PHONE_HASH_PEPPER,
-    hmacSecret: variables.HMAC_SECRET,
-  };
-  const logger = createLogger(process.stderr);
-  const database = await openDatabase({ ...secrets, databaseUrl: variables.DATABASE_URL, logger });
-  try {
-    return await query(database, secrets);
-  } finally {
-    await closeDatabase(database);
   }
 }

@@ -3,6 +3,7 @@ import { MS_PER_DAY } from '@awake-now/protocol';
 import { computeSha256 } from '../../crypto/digests';
 import { consumeRequestLimit } from '../../rate-limits/rate-limits';
 import { getCurrentTime, type ServerContext } from '../../server-context';
+import { formatUtcDate } from '../../utc-date';
 import {
   findAuthTokenOwnerStatement,
   updateLastUsedDate,
@@ -44,10 +45,6 @@ export async function authorizeRequest<Owner extends AuthTokenOwner>(
     await updateLastUsedDate(context.database, owner.userId, currentDate);
   }
   return owner;
-}
-
-export function formatUtcDate(time: Date): string {
-  return time.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 function isExpired({ authTokenLastUsedOn }: AuthTokenOwner, currentDate: string): boolean {

@@ -8,10 +8,10 @@ import type { Transaction } from '../../database/database';
 import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../errors/api-error';
 import { getCurrentTime, type ServerContext } from '../../server-context';
+import { formatUtcDate } from '../../utc-date';
 import { notifyUsers } from '../circle/circle-changes';
 import { deleteDeviceToken } from '../push/device-token-queries';
 import { upsertUser } from './auth-token-queries';
-import { formatUtcDate } from './authentication';
 import { consumeCode } from './verification-codes';
 
 const AUTH_TOKEN_BYTE_COUNT = 32;

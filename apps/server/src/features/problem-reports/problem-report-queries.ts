@@ -4,14 +4,14 @@ import { desc, lte } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/database';
 import { problemReports } from '../../database/schema';
 
-/** Only the date is stored, so `createdAt` is midnight UTC. */
-export type StoredProblemReport = ProblemReport & { createdAt: Date };
+/** Only the date is stored, so `createdOn` is midnight UTC. */
+export type StoredProblemReport = ProblemReport & { createdOn: Date };
 
 /** Returns every report, newest first, without the id of its sender. */
 export function listProblemReports(database: Queryable): Promise<StoredProblemReport[]> {
   const { id, createdOn, appVersion, osVersion, deviceModel, errorCodes, note } = problemReports;
   return database
-    .select({ id, createdAt: createdOn, appVersion, osVersion, deviceModel, errorCodes, note })
+    .select({ id, createdOn, appVersion, osVersion, deviceModel, errorCodes, note })
     .from(problemReports)
     .orderBy(desc(createdOn), id);
 }

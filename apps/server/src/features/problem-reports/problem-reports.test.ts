@@ -20,7 +20,7 @@ test.for([
   await api.sendProblemReport(report);
 
   expect(await listProblemReports(database.connection)).toEqual([
-    { ...report, createdAt: new Date(START_DATE) },
+    { ...report, createdOn: new Date(START_DATE) },
   ]);
 });
 
@@ -50,5 +50,13 @@ test('refuses the 11th report in a day', async ({ server, database }) => {
   const outcomes = await collectOutcomes(reports.map(api.sendProblemReport));
 
   expect(outcomes).toEqual([...Array(10).fill('ok'), 'rate_limited']);
+});
+
+test('does not store a refused report', async ({ server, database }) => {
+  const { api } = await createUser(server);
+  const reports = Array.from({ length: 11 }, () => buildProblemReport());
+
+  await Promise.allSettled(reports.map(api.sendProblemReport));
+
   expect(await listProblemReports(database.connection)).toHaveLength(10);
 });
