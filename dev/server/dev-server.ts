@@ -64,8 +64,6 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     startJobs: server.startJobs,
     stop: async () => {
       await controlApi.close();
-      // After an aborted poll, Node's fetch opens an unused connection that would delay the stop.
-      server.app.server.closeAllConnections();
       await server.stop();
     },
   };

@@ -20,6 +20,7 @@ import type { ServerContext } from '../server-context';
 import { sendErrorResponse, sendRouteNotFound } from './error-responses';
 import { registerHealthRoute } from './health-route';
 import { registerOpenApi } from './openapi';
+import { closeUnusedConnectionsOnStop } from './unused-connections';
 import { compileValidator } from './validation';
 
 /** Bounds the time to receive a request. It does not limit the wait for the response. */
@@ -50,6 +51,7 @@ export async function createApp(context: ServerContext): Promise<FastifyInstance
     setCommonHeaders(reply);
     done();
   });
+  closeUnusedConnectionsOnStop(app);
   requireAuthentication(app, context);
   await registerOpenApi(app);
   registerRoutes(app, context);
