@@ -11,7 +11,11 @@ interface FcmMessage {
   token: string;
   notification: { title: string };
   data: { session_id: string };
-  android: { priority: 'HIGH'; ttl: string; notification: { channel_id: string; tag: string } };
+  android: {
+    priority: 'HIGH';
+    ttl: string;
+    notification: { channel_id: string; tag: string; visibility: 'PUBLIC' };
+  };
 }
 
 /** Builds the body of an APNs request. A passive push with no `sound` leaves the screen dark. */
@@ -38,8 +42,13 @@ export function buildFcmMessage(message: PushMessage, currentTimeMs: number): Fc
       // This is the delivery priority, not the display priority: NORMAL is deferred during Doze.
       priority: 'HIGH',
       ttl: `${Math.floor(remainingTimeMs / MS_PER_SECOND)}s`,
-      // A retry has the same `tag`, so it replaces the first notification.
-      notification: { channel_id: ANDROID_CHANNEL_ID, tag: message.sessionId },
+      notification: {
+        channel_id: ANDROID_CHANNEL_ID,
+        // A retry has the same `tag`, so it replaces the first notification.
+        tag: message.sessionId,
+        // Android ignores the visibility that an app sets on a channel. The title names nobody.
+        visibility: 'PUBLIC',
+      },
     },
   };
 }
