@@ -1,9 +1,9 @@
-import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createThrowawayDatabase, ensureDatabase, getDatabaseUrl } from '.';
+import { listenOnLoopback } from '../../test/support/providers/loopback-listener';
 import { getDatabaseName } from './database-url';
 import { runMaintenanceQuery } from './maintenance-query';
 
@@ -32,10 +32,9 @@ test('accepts an existing database', async () => {
 });
 
 test('names DATABASE_URL when the connection fails', async () => {
-  const server = createServer((socket) => socket.resume().end()).listen(0, '127.0.0.1');
-  onTestFinished(() => void server.close());
-  await once(server, 'listening');
-  const address = `127.0.0.1:${server.address().port}`;
+  const listener = await listenOnLoopback(createServer((socket) => socket.resume().end()));
+  onTestFinished(listener.stop);
+  const address = `127.0.0.1:${listener.port}`;
 
   const result = ensureDatabase(`postgres://user:secret@${address}/awake_now`);
 
@@ -47,7 +46,6 @@ test('names DATABASE_URL when the connection fails', async () => {
 
 test.each(['localhost:5432', 'postgres://localhost'])('refuses the DATABASE_URL %s', (value) => {
   vi.stubEnv('DATABASE_URL', value);
-  onTestFinished(() => void vi.unstubAllEnvs());
 
   expect(getDatabaseUrl).toThrow('DATABASE_URL must have the form');
 });

@@ -17,7 +17,10 @@ interface RecordedRequest {
 /** A string must equal the request's `route`. */
 type RoutePattern = string | RegExp;
 type RemoveInterceptor = () => void;
-type RequestHandler = (forward: () => Promise<Response>, signal: AbortSignal) => Promise<Response>;
+type RequestHandler = (
+  forwardRequest: () => Promise<Response>,
+  signal: AbortSignal,
+) => Promise<Response>;
 
 interface Interceptor {
   pattern: RoutePattern;
@@ -26,7 +29,7 @@ interface Interceptor {
 
 export interface FakeNetwork extends NetworkMonitor {
   fetch: Fetch;
-  /** Every request that left the phone, intercepted or not. */
+  /** Every request that the app sent while online, intercepted or not. */
   requests: RecordedRequest[];
   isOnline: () => boolean;
   /** Going offline also fails the requests in flight. */
@@ -37,7 +40,7 @@ export interface FakeNetwork extends NetworkMonitor {
   failRequests: (pattern: RoutePattern) => RemoveInterceptor;
   /** Fails matching requests after the server has handled them. */
   dropResponses: (pattern: RoutePattern) => RemoveInterceptor;
-  /** Answers in place of the server, with `body` as raw text (such as HTML) or as a JSON error. */
+  /** Responds instead of the server, with `body` as raw text (such as HTML) or as a JSON error. */
   stubResponses: (
     pattern: RoutePattern,
     response: { status: number; body: string | ErrorResponse },
@@ -52,7 +55,9 @@ export function createFakeNetwork(baseFetch: Fetch): FakeNetwork {
   let connection = new AbortController();
 
   async function sendRequest(url: string, options: RequestInit): Promise<Response> {
-    const signal = AbortSignal.any([connection.signal, options.signal ?? connection.signal]);
+    const signal = options.signal
+      ? AbortSignal.any([connection.signal, options.signal])
+      : connection.signal;
     signal.throwIfAborted();
     const route = `${options.method ?? 'GET'} ${new URL(url).pathname}`;
     // The app sends only JSON text.
@@ -60,9 +65,11 @@ export function createFakeNetwork(baseFetch: Fetch): FakeNetwork {
     const request: RecordedRequest = { route, url, headers: options.headers, body };
     requests.push(request);
 
-    const forward = (): Promise<Response> => baseFetch(url, { ...options, signal });
+    const forwardRequest = (): Promise<Response> => baseFetch(url, { ...options, signal });
     const interceptor = [...interceptors].findLast(({ pattern }) => isRouteMatch(route, pattern));
-    const response = await (interceptor ? interceptor.handleRequest(forward, signal) : forward());
+    const response = await (interceptor
+      ? interceptor.handleRequest(forwardRequest, signal)
+      : forwardRequest());
     request.responseStatus = response.status;
     return response;
   }
@@ -87,20 +94,21 @@ export function createFakeNetwork(baseFetch: Fetch): FakeNetwork {
       connectionChanges.emitEvent(isOnline);
     },
     holdRequests: (pattern) => {
-      const hold = new AbortController();
-      const removeInterceptor = addInterceptor(pattern, async (forward, signal) => {
-        await Promise.race([waitForAbort(hold.signal), waitForAbort(signal)]);
-        return forward();
+      const releaseEvents = createEventEmitter<undefined>();
+      const releaseEvent = new Promise((resolve) => releaseEvents.subscribe(resolve));
+      const removeInterceptor = addInterceptor(pattern, async (forwardRequest, signal) => {
+        await Promise.race([releaseEvent, waitForAbort(signal)]);
+        return forwardRequest();
       });
       return () => {
         removeInterceptor();
-        hold.abort();
+        releaseEvents.emitEvent(undefined);
       };
     },
     failRequests: (pattern) => addInterceptor(pattern, () => Promise.reject(createNetworkError())),
     dropResponses: (pattern) =>
-      addInterceptor(pattern, async (forward) => {
-        const response = await forward();
+      addInterceptor(pattern, async (forwardRequest) => {
+        const response = await forwardRequest();
         await response.text();
         throw createNetworkError();
       }),

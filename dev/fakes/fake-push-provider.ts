@@ -7,7 +7,7 @@ import type {
   PushResult,
 } from '@awake-now/server/src/features/push/push-channel';
 
-export type RecordedPush = PushMessage & { platform: DevicePlatform };
+type RecordedPush = PushMessage & { platform: DevicePlatform };
 
 type PushResponder = (push: RecordedPush) => PushResult | Promise<PushResult>;
 

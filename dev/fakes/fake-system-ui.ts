@@ -4,29 +4,26 @@ export interface FakeSystemUi extends SystemUi {
   sharedTexts: string[];
   /** Web pages, and `app-settings:` for each visit to the system settings. */
   openedUrls: string[];
-  isSplashScreenVisible: boolean;
 }
 
 export function createFakeSystemUi(): FakeSystemUi {
-  const systemUi: FakeSystemUi = {
-    sharedTexts: [],
-    openedUrls: [],
-    isSplashScreenVisible: true,
+  const sharedTexts: string[] = [];
+  const openedUrls: string[] = [];
+  return {
+    sharedTexts,
+    openedUrls,
     shareText: (text) => {
-      systemUi.sharedTexts.push(text);
+      sharedTexts.push(text);
       return Promise.resolve();
     },
     openAppSettings: () => {
-      systemUi.openedUrls.push('app-settings:');
+      openedUrls.push('app-settings:');
       return Promise.resolve();
     },
     openWebPage: (url) => {
-      systemUi.openedUrls.push(url);
+      openedUrls.push(url);
       return Promise.resolve();
     },
-    hideSplashScreen: () => {
-      systemUi.isSplashScreenVisible = false;
-    },
+    hideSplashScreen: () => undefined,
   };
-  return systemUi;
 }

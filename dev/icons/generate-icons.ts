@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
-import sharp from 'sharp';
 
-import { colors } from '../../apps/mobile/src/ui/theme';
+import { colors } from '@awake-now/mobile/src/ui/theme';
+import sharp from 'sharp';
 
 interface IconDefinition {
   fileName: string;
@@ -69,4 +69,4 @@ async function writeIcon(icon: IconDefinition): Promise<void> {
   console.log(`Wrote ${icon.fileName}`);
 }
 
-void Promise.all(ICONS.map(writeIcon));
+await Promise.all(ICONS.map(writeIcon));

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
-import { runExpoCommand } from './app-copy';
+import { runExpoCommand } from './expo-command';
 
 const projectSchema = z.object({ sourceDir: z.string() });
 const expoModulesSchema = z.object({
@@ -29,7 +29,7 @@ export async function listMergedPermissions(
     ...(manifest['uses-permission-sdk-23'] ?? []),
   ]);
 
-  const permissions = new Set(declarations.map(({ $ }) => $['android:name']));
+  const permissions = new Set(declarations.map(({ $: attributes }) => attributes['android:name']));
   for (const { $: attributes } of appManifest.manifest['uses-permission'] ?? []) {
     if (attributes['tools:node'] === 'remove') {
       permissions.delete(attributes['android:name']);

@@ -3,9 +3,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { checkAndroidProject } from './android-checks';
-import { copyApp, runExpoCommand } from './app-copy';
+import { copyApp } from './app-copy';
 import { checkBundle } from './bundle-checks';
 import type { CheckResult } from './check-result';
+import { runExpoCommand } from './expo-command';
 import { checkIosProject } from './ios-checks';
 
 async function checkRelease(workspaceDirectory: string): Promise<void> {
@@ -41,6 +42,8 @@ function reportResults(results: CheckResult[]): void {
 }
 
 const workspaceDirectory = mkdtempSync(path.join(tmpdir(), 'awake-now-release-'));
-void checkRelease(workspaceDirectory).finally(() =>
-  rmSync(workspaceDirectory, { recursive: true }),
-);
+try {
+  await checkRelease(workspaceDirectory);
+} finally {
+  rmSync(workspaceDirectory, { recursive: true });
+}

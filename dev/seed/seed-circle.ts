@@ -7,8 +7,8 @@ import { SEED_PEOPLE, type SeedPerson } from './seed-people';
 const ELAPSED_SESSION_MINUTES = 12;
 
 /**
- * Gives Helen and Maya each other, four more mutual friends and one unanswered link, with Ruth up.
- * It restores that state on a database that was seeded before.
+ * Makes Helen and Maya mutual, and gives each four more mutual members and a one-way link. Ruth has
+ * an active awake session. On a database that was seeded before, this restores that state.
  */
 export async function seedCircle(urls: DevServerUrls): Promise<void> {
   const [helen, maya, ruth, bea, carmen, joanne, priya] = await Promise.all([
@@ -25,7 +25,7 @@ export async function seedCircle(urls: DevServerUrls): Promise<void> {
 
   await addMutualLinks(helen, maya);
   for (const owner of [helen, maya]) {
-    await Promise.all([ruth, bea, carmen, joanne].map((friend) => addMutualLinks(owner, friend)));
+    await Promise.all([ruth, bea, carmen, joanne].map((member) => addMutualLinks(owner, member)));
     await owner.api.addLink(priya.phoneHash);
     await owner.api.updateSettings({ defaultDurationMinutes: 60 });
   }

@@ -4,7 +4,7 @@ export interface SeedPerson {
   name: string;
   /** In E.164 format, from a range reserved for fiction. */
   phoneNumber: string;
-  /** The same number as her friends saved it. */
+  /** The same number as it appears in the other address books. */
   savedNumber: string;
 }
 

@@ -14,6 +14,8 @@ export interface ApiUser {
   phoneHash: string;
 }
 
+type LinkableUser = Pick<ApiUser, 'api' | 'phoneHash'>;
+
 /** Signs `phoneNumber` in through the real routes, which revokes its earlier auth token. */
 export async function signInUser(
   { apiUrl, controlUrl }: DevServerUrls,
@@ -45,7 +47,10 @@ export async function getLatestCode(control: ControlClient, phoneNumber: string)
   return sentCode.verificationCode;
 }
 
-export async function addMutualLinks(firstUser: ApiUser, secondUser: ApiUser): Promise<void> {
+export async function addMutualLinks(
+  firstUser: LinkableUser,
+  secondUser: LinkableUser,
+): Promise<void> {
   await firstUser.api.addLink(secondUser.phoneHash);
   await secondUser.api.addLink(firstUser.phoneHash);
 }

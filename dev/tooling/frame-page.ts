@@ -1,9 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { FRAME_PATH, type FrameOptions } from '../preview/frame/frame-api';
-
-/** Long enough for Metro to build the bundle with an empty cache. */
-export const PREVIEW_LOAD_TIMEOUT_MS = 240_000;
+import { PREVIEW_LOAD_TIMEOUT_MS } from './preview-server';
 
 /** Loads one phone into `page`. Evaluate `window.launchApp()` there to start the app. */
 export async function loadFrame(

@@ -6,6 +6,9 @@ import { setTimeout } from 'node:timers/promises';
 import type { DevServerUrls } from '../server/control-protocol';
 import { LOOPBACK_HOST, probePort } from './ports';
 
+/** Long enough for Metro to build the bundle with an empty cache. */
+export const PREVIEW_LOAD_TIMEOUT_MS = 240_000;
+
 const PROJECT_DIRECTORY = new URL('..', import.meta.url);
 const POLYFILL_URL = new URL('promise-polyfill.js', import.meta.url).href;
 const POLL_INTERVAL_MS = 200;

@@ -1,17 +1,15 @@
-import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import migrationJournal from '../../apps/server/migrations/meta/_journal.json';
 import { getDatabaseName } from '../../dev/database/database-url';
 import { runMaintenanceQuery } from '../../dev/database/maintenance-query';
 import { createDeployment } from '../support/process/deployment';
-import { openCirclePoll, sendRequest } from '../support/process/http-client';
-import { PROCESS_TEST_TIMEOUTS } from '../support/process/npm-script';
+import { openHttpPoll, sendGetRequest } from '../support/process/http-client';
 import { waitForPushAttempts } from '../support/process/push-attempts';
-import { signInMutualUsers, signInUser, startSession } from '../support/process/users';
-import { QUERY_INTERVAL_MS, waitUntil } from '../support/process/wait-until';
+import { signInMutualUsers, signInUser } from '../support/process/users';
+import { buildStartRequest } from '../support/server/request-bodies';
 import { connectTestDatabase } from '../support/server/test-database';
-
-vi.setConfig(PROCESS_TEST_TIMEOUTS);
+import { CONNECTION_INTERVAL_MS, waitUntil } from '../support/wait-until';
 
 let deployment;
 let servers;
@@ -35,19 +33,14 @@ async function startServersSimultaneously() {
       `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
     );
     return blockedConnections.length === 2;
-  }, QUERY_INTERVAL_MS);
+  }, CONNECTION_INTERVAL_MS);
   await blockingConnection.disconnect();
   return startups;
 }
 
-/** Returns mutual users, each a client of a different process. */
-async function signInOnSeparateProcesses() {
-  const [sender, recipient] = await signInMutualUsers(deployment, servers[0].url);
-  return [sender, { ...recipient, serverUrl: servers[1].url }];
-}
-
 async function getHealthStatus(server) {
-  return (await sendRequest({ serverUrl: server.url }, 'GET /health')).status;
+  const { status } = await sendGetRequest(`${server.url}/health`);
+  return status;
 }
 
 function setConnectionsAllowed(isAllowed) {
@@ -91,13 +84,13 @@ describe('two processes that start at once on an empty database', () => {
   });
 });
 
-test('a session started on one process answers a poll on the other', async () => {
-  const [sender, recipient] = await signInOnSeparateProcesses();
-  const poll = await openCirclePoll(recipient);
+test('a session started on one process completes a poll on the other', async () => {
+  const [sender, recipient] = await signInMutualUsers(deployment, servers[0].url);
+  const poll = await openHttpPoll(servers[1].url, recipient);
 
-  const session = await startSession(sender);
+  const session = await sender.api.startSession(buildStartRequest());
 
-  expect(await poll.waitForResponse()).toMatchObject({ body: { members: [{ session }] } });
+  expect(await poll.response).toMatchObject({ body: { members: [{ session }] } });
 });
 
 describe('during a database outage', () => {
@@ -111,11 +104,11 @@ describe('during a database outage', () => {
   });
 
   test('an authenticated request fails with service_unavailable', async () => {
-    const user = await signInUser(deployment, servers[0].url);
+    const { authToken } = await signInUser(deployment, servers[0].url);
     onTestFinished(endDatabaseOutage);
     await startDatabaseOutage();
 
-    const response = await sendRequest(user, 'GET /circle');
+    const response = await sendGetRequest(`${servers[0].url}/circle`, authToken);
 
     expect(response).toMatchObject({ status: 503, body: { errorCode: 'service_unavailable' } });
   });
@@ -123,47 +116,49 @@ describe('during a database outage', () => {
 
 describe('after a database outage', () => {
   test('each process serves authenticated requests', async () => {
-    const users = await signInOnSeparateProcesses();
+    const { authToken } = await signInUser(deployment, servers[0].url);
     await startDatabaseOutage();
     await endDatabaseOutage();
 
-    const responses = await Promise.all(users.map((user) => sendRequest(user, 'GET /circle')));
+    const responses = await Promise.all(
+      servers.map(({ url }) => sendGetRequest(`${url}/circle`, authToken)),
+    );
 
     expect(responses).toMatchObject([{ status: 200 }, { status: 200 }]);
   });
 
   test('the workers deliver a push', async () => {
-    const [sender, { pushToken }] = await signInOnSeparateProcesses();
+    const [sender, { pushToken }] = await signInMutualUsers(deployment, servers[0].url);
     await startDatabaseOutage();
     await endDatabaseOutage();
 
-    const session = await startSession(sender);
+    const session = await sender.api.startSession(buildStartRequest());
 
     expect(await waitForPushAttempts(deployment, session.id)).toMatchObject([{ pushToken }]);
   });
 
   test('a poll opened before the outage receives a session from the other process', async () => {
-    const [sender, recipient] = await signInOnSeparateProcesses();
-    const poll = await openCirclePoll(recipient);
+    const [sender, recipient] = await signInMutualUsers(deployment, servers[0].url);
+    const poll = await openHttpPoll(servers[1].url, recipient);
     await startDatabaseOutage();
     await endDatabaseOutage();
 
-    const session = await startSession(sender);
+    const session = await sender.api.startSession(buildStartRequest());
 
-    expect(await poll.waitForResponse()).toMatchObject({ body: { members: [{ session }] } });
+    expect(await poll.response).toMatchObject({ body: { members: [{ session }] } });
   });
 
   test('a poll opened after the listener reconnected receives a session', async () => {
-    const [firstUser, secondUser] = await signInOnSeparateProcesses();
+    const [firstUser, secondUser] = await signInMutualUsers(deployment, servers[0].url);
     await startDatabaseOutage();
     await endDatabaseOutage();
-    const reconnectionPoll = await openCirclePoll(secondUser);
-    await startSession(firstUser);
-    await reconnectionPoll.waitForResponse();
-    const poll = await openCirclePoll({ ...firstUser, serverUrl: secondUser.serverUrl });
+    const reconnectionPoll = await openHttpPoll(servers[1].url, secondUser);
+    await firstUser.api.startSession(buildStartRequest());
+    await reconnectionPoll.response;
+    const poll = await openHttpPoll(servers[1].url, firstUser);
 
-    const session = await startSession({ ...secondUser, serverUrl: firstUser.serverUrl });
+    const session = await secondUser.api.startSession(buildStartRequest());
 
-    expect(await poll.waitForResponse()).toMatchObject({ body: { members: [{ session }] } });
+    expect(await poll.response).toMatchObject({ body: { members: [{ session }] } });
   });
 });

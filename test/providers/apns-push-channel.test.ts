@@ -5,17 +5,16 @@ import { createApnsPushChannel } from '../../apps/server/src/providers/apns-push
 import { PUSH_MESSAGE } from '../support/providers/push-message';
 import { startApnsServer } from '../support/providers/push-servers';
 import { LONG_TIMEOUT_MS, SHORT_TIMEOUT_MS } from '../support/providers/timeouts';
-import {
-  generateTlsCertificate,
-  generateTrustedCertificate,
-} from '../support/providers/tls-certificate';
+import { generateTlsCertificate, trustCertificate } from '../support/providers/tls-certificate';
+import { waitUntil } from '../support/wait-until';
 
-const trustedCertificate = await generateTrustedCertificate();
+const trustedCertificate = await generateTlsCertificate();
 
 async function setUpChannel({
   timeoutMs = LONG_TIMEOUT_MS,
   certificate = trustedCertificate,
 } = {}) {
+  trustCertificate(trustedCertificate);
   const apns = await startApnsServer(certificate);
   onTestFinished(apns.stop);
   return { apns, channel: createApnsPushChannel(apns.options, timeoutMs) };
@@ -193,7 +192,7 @@ describe('connection', () => {
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     onTestFinished(() => vi.useRealTimers());
     const firstAttempt = channel.sendPush(PUSH_MESSAGE);
-    await vi.waitUntil(() => apns.requests.length === 1, { timeout: LONG_TIMEOUT_MS });
+    await waitUntil(() => apns.requests.length === 1);
     vi.advanceTimersByTime(LONG_TIMEOUT_MS);
     await firstAttempt;
 

@@ -6,11 +6,12 @@ import { createFakeClock } from '../../dev/fakes/fake-clock';
 import { CURRENT_TIME_MS, PUSH_MESSAGE } from '../support/providers/push-message';
 import { FCM_ACCESS_TOKEN, startFcmServer } from '../support/providers/push-servers';
 import { LONG_TIMEOUT_MS, SHORT_TIMEOUT_MS } from '../support/providers/timeouts';
-import { generateTrustedCertificate } from '../support/providers/tls-certificate';
+import { generateTlsCertificate, trustCertificate } from '../support/providers/tls-certificate';
 
-const certificate = await generateTrustedCertificate();
+const certificate = await generateTlsCertificate();
 
 async function setUpChannel({ timeoutMs = LONG_TIMEOUT_MS } = {}) {
+  trustCertificate(certificate);
   const fcm = await startFcmServer(certificate);
   onTestFinished(fcm.stop);
   onTestFinished(fcm.tokenServer.stop);
@@ -52,7 +53,7 @@ describe('request', () => {
         android: {
           priority: 'HIGH',
           ttl: '1800s',
-          notification: { channel_id: 'awake', tag: PUSH_MESSAGE.sessionId },
+          notification: { channel_id: 'awake', tag: PUSH_MESSAGE.sessionId, visibility: 'PUBLIC' },
         },
       },
     });

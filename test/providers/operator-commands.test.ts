@@ -1,11 +1,9 @@
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 
-import { PROCESS_TEST_TIMEOUTS, spawnNpmScript } from '../support/process/npm-script';
+import { spawnNpmScript } from '../support/process/npm-script';
 import { buildProblemReport, createUser, requestCode, test, TEST_SECRETS } from '../support/server';
 
 const ENROLLMENT_ARGUMENTS = ['+44 (0)7700 900123', 'maya@example.com'];
-
-vi.setConfig(PROCESS_TEST_TIMEOUTS);
 
 function buildEnvironment({ databaseUrl }) {
   return {

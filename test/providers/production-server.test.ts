@@ -1,39 +1,27 @@
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { createDeployment } from '../support/process/deployment';
-import { openCirclePoll } from '../support/process/http-client';
-import { PROCESS_TEST_TIMEOUTS } from '../support/process/npm-script';
+import { createHttpApi, openHttpPoll } from '../support/process/http-client';
 import { waitForPushAttempts } from '../support/process/push-attempts';
-import {
-  findCodeMail,
-  requestCode,
-  signInMutualUsers,
-  startSession,
-} from '../support/process/users';
+import { findCodeMail, signInMutualUsers } from '../support/process/users';
+import { buildStartRequest } from '../support/server/request-bodies';
 
-vi.setConfig(PROCESS_TEST_TIMEOUTS);
-
+// The suites share one process, which the last of them stops.
 let deployment;
+let server;
 
 beforeAll(async () => {
   deployment = await createDeployment();
+  server = await deployment.startServer();
 });
 
 afterAll(() => deployment.stop());
 
 describe('a running server', () => {
-  let server;
-
-  beforeAll(async () => {
-    server = await deployment.startServer();
-  });
-
-  afterAll(() => server.kill());
-
   test.each(['ios', 'android'])('delivers a push to a signed-in user on %s', async (platform) => {
     const [sender, recipient] = await signInMutualUsers(deployment, server.url, platform);
 
-    const session = await startSession(sender);
+    const session = await sender.api.startSession(buildStartRequest());
 
     expect(await waitForPushAttempts(deployment, session.id)).toEqual([
       { platform, pushToken: recipient.pushToken },
@@ -44,7 +32,7 @@ describe('a running server', () => {
     const [sender] = await signInMutualUsers(deployment, server.url, 'ios');
     deployment.apns.enqueueReplies({ status: 400, body: { reason: 'BadDeviceToken' } });
 
-    await startSession(sender);
+    await sender.api.startSession(buildStartRequest());
 
     expect(await server.waitForLogEntry('Push attempt failed')).toEqual({
       level: 'warn',
@@ -78,12 +66,13 @@ describe('SIGTERM, with a poll, a mail and an APNs connection open,', () => {
   let exit;
 
   beforeAll(async () => {
-    const server = await deployment.startServer();
     const [sender, recipient] = await signInMutualUsers(deployment, server.url, 'ios');
-    await waitForPushAttempts(deployment, (await startSession(sender)).id);
-    poll = await openCirclePoll(recipient);
+    const session = await sender.api.startSession(buildStartRequest());
+    await waitForPushAttempts(deployment, session.id);
+    poll = await openHttpPoll(server.url, recipient);
     deployment.smtp.pauseReplies();
-    phoneNumber = await requestCode(deployment, server.url);
+    phoneNumber = deployment.allocatePhoneNumber();
+    await createHttpApi(server.url).requestCode(phoneNumber);
 
     server.sendSignal('SIGTERM');
     await server.waitForLogEntry('Server stopped');
@@ -92,7 +81,7 @@ describe('SIGTERM, with a poll, a mail and an APNs connection open,', () => {
   });
 
   test('releases the poll', async () => {
-    expect(await poll.waitForResponse()).toEqual({ status: 204 });
+    expect(await poll.response).toEqual({ status: 204 });
   });
 
   test('lets the mail reach the SMTP server', () => {

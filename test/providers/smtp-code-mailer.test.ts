@@ -5,10 +5,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createSmtpCodeMailer } from '../../apps/server/src/providers/smtp-code-mailer';
 import { startSmtpServer } from '../support/providers/smtp-server';
 import { LONG_TIMEOUT_MS, SHORT_TIMEOUT_MS } from '../support/providers/timeouts';
-import {
-  generateTlsCertificate,
-  generateTrustedCertificate,
-} from '../support/providers/tls-certificate';
+import { generateTlsCertificate, trustCertificate } from '../support/providers/tls-certificate';
 
 const CODE_MESSAGE = {
   recipientAddress: '12025550143@sms.example.com',
@@ -16,12 +13,13 @@ const CODE_MESSAGE = {
 };
 const WITHOUT_STARTTLS = { disabledCommands: ['STARTTLS'] };
 
-const certificate = await generateTrustedCertificate();
+const certificate = await generateTlsCertificate();
 
 async function setUpMailer(
   serverOptions = {},
   { timeoutMs = LONG_TIMEOUT_MS, isTlsRequired = true } = {},
 ) {
+  trustCertificate(certificate);
   const smtp = await startSmtpServer(certificate, serverOptions);
   onTestFinished(smtp.stop);
   const options = { url: smtp.url, senderAddress: 'Awake Now <codes@example.com>', isTlsRequired };

@@ -86,6 +86,16 @@ function buildRequests({ route, buildBody }, ownerData) {
   return [...new Set(urls)].map((url) => ({ method, url, body: buildBody?.(ownerData) }));
 }
 
+/** Fails on an error response, because a request that validation refuses would prove nothing. */
+async function sendAsOtherUser(server, requests) {
+  const { authToken } = await createUser(server);
+  const responses = await Promise.all(
+    requests.map((request) => sendRequest(server, { ...request, authToken })),
+  );
+  expect(responses.filter(({ status }) => status >= 300)).toEqual([]);
+  return responses;
+}
+
 test('lists every route of the server', async ({ server }) => {
   const expectedRoutes = [...PUBLIC_ROUTES, ...AUTHENTICATED_ROUTES.map(({ route }) => route)];
 
@@ -109,29 +119,24 @@ describe.for([...AUTHENTICATED_ROUTES, { route: 'GET /circle?knownVersion=stale'
       expect(response).toMatchObject({ status: 401, body: { errorCode: 'invalid_auth_token' } });
     });
 
-    test("grants no access to another user's data through her ids", async ({
-      server,
-      database,
-    }) => {
+    test("changes no data of another user, given that user's ids", async ({ server, database }) => {
       const ownerData = await createOwnerData(server);
-      const { authToken } = await createUser(server);
       const expectedState = await readOwnerState(database, ownerData);
 
-      const responses = await Promise.all(
-        buildRequests(routeCase, ownerData).map((request) =>
-          sendRequest(server, { ...request, authToken }),
-        ),
-      );
+      await sendAsOtherUser(server, buildRequests(routeCase, ownerData));
 
-      expect(responses.filter(({ status }) => status >= 300)).toEqual([]);
       expect(await readOwnerState(database, ownerData)).toEqual(expectedState);
-      for (const privateValue of [
-        ownerData.session.endsAt,
-        ownerData.member.id,
-        ownerData.blockedUser.id,
-      ]) {
-        expect(JSON.stringify(responses)).not.toContain(privateValue);
-      }
+    });
+
+    test("returns no data of another user, given that user's ids", async ({ server }) => {
+      const ownerData = await createOwnerData(server);
+
+      const responses = await sendAsOtherUser(server, buildRequests(routeCase, ownerData));
+
+      const responseText = JSON.stringify(responses);
+      expect(responseText).not.toContain(ownerData.session.endsAt);
+      expect(responseText).not.toContain(ownerData.member.id);
+      expect(responseText).not.toContain(ownerData.blockedUser.id);
     });
   },
 );

@@ -19,7 +19,7 @@ import {
 const phoneNumber = '+12025550142';
 
 describe('verification codes', () => {
-  test('counts three of 20 parallel guesses', async ({ server, database }) => {
+  test('counts three of 20 parallel incorrect codes', async ({ server, database }) => {
     const verificationCode = buildIncorrectCode(await requestCode(server, phoneNumber));
     const requests = Array(20).fill({ phoneNumber, verificationCode });
 
@@ -147,18 +147,17 @@ test('assigns a push token to the later of two overlapping registrations', async
   server,
   database,
 }) => {
-  const users = await createUsers(server, 2);
-  const calls = users.map(
-    ({ api }) =>
-      () =>
-        api.registerDeviceToken({ platform: 'ios', pushToken: 'shared' }),
-  );
+  const [firstUser, secondUser] = await createUsers(server, 2);
+  const deviceToken = { platform: 'ios', pushToken: 'shared' };
 
-  await interleaveCalls(database, 'device_tokens', calls);
+  await interleaveCalls(database, 'device_tokens', [
+    () => firstUser.api.registerDeviceToken(deviceToken),
+    () => secondUser.api.registerDeviceToken(deviceToken),
+  ]);
 
   expect(
     await database.queryRows("SELECT user_id FROM device_tokens WHERE push_token = 'shared'"),
-  ).toEqual([{ user_id: users[1].id }]);
+  ).toEqual([{ user_id: secondUser.id }]);
 });
 
 test('starts three servers at once on an empty database', async ({ onTestFinished }) => {

@@ -5,6 +5,12 @@ import { UTC_OFFSET_MINUTES } from './push-model';
 
 export const USER_INDEXES = [0, 1, 2, 3];
 
+/** After these, the retry of each new push delivery is due. */
+const FAILED_ATTEMPT_COMMANDS = [
+  { name: 'runPushJobs', isProviderFailing: true },
+  { name: 'advanceClock', stepSeconds: 30 },
+];
+
 const userIndex = fc.constantFrom(...USER_INDEXES);
 const userPair = fc.shuffledSubarray(USER_INDEXES, { minLength: 2, maxLength: 2 });
 
@@ -29,14 +35,14 @@ function generateReciprocalCommands(...names: string[]) {
   return userPair.map((indexes) => buildReciprocalCommands(names, indexes));
 }
 
-const startSession = generateCommand('startSession', {
+const startCommand = generateCommand('startSession', {
   userIndex,
   durationMinutes: fc.constantFrom(...DURATION_OPTIONS_MINUTES),
   tapOffsetMinutes: fc.constantFrom(0, -20, 5),
 });
 
 // The window is relative to the clock, so that its boundaries fall within sessions.
-const setQuietHours = generateCommand('setQuietHours', {
+const quietHoursCommand = generateCommand('setQuietHours', {
   userIndex,
   isEnabled: fc.constantFrom(true, true, false),
   timeZone: fc.constantFrom(...Object.keys(UTC_OFFSET_MINUTES)),
@@ -44,12 +50,29 @@ const setQuietHours = generateCommand('setQuietHours', {
   lengthMinutes: fc.constantFrom(30, 60, 1400),
 });
 
+/** Independent commands would rarely remove a link while a push delivery over it is pending. */
+const removalBeforePushCommands = fc
+  .record({ userIndexes: userPair, isRemovedBySender: fc.boolean(), isRetry: fc.boolean() })
+  .map(({ userIndexes, isRemovedBySender, isRetry }) => {
+    const [senderIndex] = userIndexes;
+    const [senderRemoval, recipientRemoval] = buildReciprocalCommands(['removeLink'], userIndexes);
+    return [
+      ...buildReciprocalCommands(['addLink'], userIndexes),
+      { name: 'endSession', userIndex: senderIndex },
+      { name: 'startSession', userIndex: senderIndex, durationMinutes: 30, tapOffsetMinutes: 0 },
+      ...(isRetry ? FAILED_ATTEMPT_COMMANDS : []),
+      isRemovedBySender ? senderRemoval : recipientRemoval,
+      { name: 'runPushJobs', isProviderFailing: false },
+    ];
+  });
+
 const WEIGHTED_COMMANDS = [
-  [10, startSession],
+  [10, startCommand],
   [2, generateCommand('endSession', { userIndex })],
-  [3, setQuietHours],
+  [3, quietHoursCommand],
   [2, generatePairCommand('addLink')],
   [3, generatePairCommand('removeLink')],
+  [3, removalBeforePushCommands],
   [1, generatePairCommand('blockUser')],
   [1, generatePairCommand('unblockUser')],
   [4, generateReciprocalCommands('addLink')],

@@ -6,7 +6,8 @@ import {
   createTestServer,
   test as serverTest,
 } from '../../support/server';
-import { runErrorPaths, runScenario } from './scenario';
+import { runErrorPaths } from './error-paths';
+import { runScenario } from './scenario';
 import {
   findMatchingLines,
   listCodePatterns,
@@ -19,7 +20,10 @@ const test = serverTest.extend(
   { scope: 'file' },
   async ({ database }, { onCleanup }) => {
     const server = await createTestServer(database.databaseUrl);
-    onCleanup(() => server.stop());
+    onCleanup(async () => {
+      await server.stop();
+      await database.deleteAllRows();
+    });
     const { users, phoneNumbers } = await runScenario(server, database);
     await runErrorPaths(server, database, users.at(-1));
     return { server, users, phoneNumbers };
@@ -70,16 +74,19 @@ describe.for([
   });
 
   test.for(['$1::text', "convert_to($1, 'UTF8')", derivedSql])(
-    'finds one planted in a new schema, in encoding %$',
+    'finds one stored in a new schema, in encoding %$',
     async (valueSql, { scenario, database, onTestFinished }) => {
       const [value] = listValues(scenario);
-      await database.queryRows('CREATE SCHEMA planted');
-      onTestFinished(() => database.queryRows('DROP SCHEMA planted CASCADE'));
-      await database.queryRows(`CREATE TABLE planted.leak AS SELECT ${valueSql} AS value`, [value]);
+      await database.queryRows('CREATE SCHEMA scan_test');
+      onTestFinished(() => database.queryRows('DROP SCHEMA scan_test CASCADE'));
+      await database.queryRows(
+        `CREATE TABLE scan_test.sensitive_values AS SELECT ${valueSql} AS value`,
+        [value],
+      );
 
       const matches = await scanDatabase(database, listPatterns(value));
 
-      expect(matches).toEqual([expect.stringContaining('planted.leak')]);
+      expect(matches).toEqual([expect.stringContaining('scan_test.sensitive_values')]);
     },
   );
 
@@ -98,12 +105,12 @@ describe.for([
     const { app, logLines } = scenario.server;
     const [value] = listValues(scenario);
     const lineIndex = logLines.length;
-    app.log.debug({ value: encodeValue(value) }, 'Planted');
+    app.log.debug({ value: encodeValue(value) }, 'Scan test');
     onTestFinished(() => logLines.splice(lineIndex, 1));
 
     const matches = findMatchingLines(logLines, listPatterns(value));
 
-    expect(matches).toEqual([expect.stringContaining('Planted')]);
+    expect(matches).toEqual([expect.stringContaining('Scan test')]);
   });
 });
 

@@ -15,8 +15,8 @@ function listReversibleEncodings(text: string) {
 /** `phoneNumber` is a British number in E.164 format. */
 export function listPhoneNumberPatterns(phoneNumber: string) {
   const nationalDigits = phoneNumber.slice('+44'.length);
-  const spellings = [phoneNumber, `44${nationalDigits}`, `0${nationalDigits}`, nationalDigits];
-  return [nationalDigits.split('').join('[ ().-]*'), ...spellings.flatMap(listReversibleEncodings)];
+  const formats = [phoneNumber, `44${nationalDigits}`, `0${nationalDigits}`, nationalDigits];
+  return [nationalDigits.split('').join('[ ().-]*'), ...formats.flatMap(listReversibleEncodings)];
 }
 
 export function listCodePatterns(code: string) {

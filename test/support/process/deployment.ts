@@ -1,6 +1,7 @@
 import { createThrowawayDatabase } from '../../../dev/database';
 import { startLocalProviders } from '../providers/local-providers';
 import { connectTestDatabase } from '../server/test-database';
+import { buildPhoneNumber } from '../server/test-users';
 import { spawnServerProcess, type ServerProcess } from './server-process';
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
@@ -37,7 +38,7 @@ export async function createDeployment() {
     spawnServer,
     startServer,
     queryRows,
-    allocatePhoneNumber: () => `+120255501${String(phoneNumberCount++).padStart(2, '0')}`,
+    allocatePhoneNumber: () => buildPhoneNumber(phoneNumberCount++),
     stop: async () => {
       await Promise.all(serverProcesses.map((server) => server.kill()));
       await Promise.all([providers.stop(), dropDatabase()]);

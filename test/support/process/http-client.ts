@@ -1,51 +1,44 @@
 import { once } from 'node:events';
-import { get } from 'node:http';
+import { get, type ClientRequest } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 import { LIMITS, MS_PER_SECOND } from '@awake-now/protocol';
 
-export interface Client {
-  serverUrl: string;
-  authToken?: string;
-}
+import { createApiClient } from '../../../apps/mobile/src/api/api-client';
+import { buildAuthHeader } from '../server/requests';
+import type { TestUser } from '../server/test-users';
 
-/** A poll is aborted before the server's own timeout can answer it. */
+/** A poll is aborted before the server's own timeout can complete it. */
 const POLL_TIMEOUT_MS = LIMITS.minPollTimeoutMs - MS_PER_SECOND;
 
-/** `route` is a method and a path, such as `GET /circle`. */
-export async function sendRequest(client: Client, route: string, body?: object) {
-  const [method, path] = route.split(' ');
-  const response = await fetch(client.serverUrl + path, {
-    method,
-    headers: { ...buildAuthHeader(client), ...(body && { 'content-type': 'application/json' }) },
-    body: JSON.stringify(body),
-  });
-  return buildResponse(response.status, await response.text());
+/** Returns the app's own API client, connected to `serverUrl`. */
+export function createHttpApi(serverUrl: string, authToken?: string) {
+  return createApiClient({ apiUrl: serverUrl, fetch, authToken });
 }
 
-/** Opens a long poll, and resolves once the server has received it. */
-export async function openCirclePoll(client: Client) {
-  const { circleVersion } = (await sendRequest(client, 'GET /circle')).body;
-  const query = new URLSearchParams({ knownVersion: circleVersion });
-  const request = get(`${client.serverUrl}/circle?${query}`, {
+/** Unlike the API client, this returns the status, and does not reject an error response. */
+export function sendGetRequest(url: string, authToken?: string) {
+  return readResponse(get(url, { headers: buildAuthHeader(authToken) }));
+}
+
+/** Polls with the user's current version, and returns once the server has received the request. */
+export async function openHttpPoll(serverUrl: string, { authToken }: TestUser) {
+  const api = createHttpApi(serverUrl, authToken);
+  const { circleVersion } = await api.getCircle();
+  const request = get(`${serverUrl}/circle?knownVersion=${circleVersion}`, {
     // The interim 100 response is the only acknowledgement that a waiting poll can produce.
-    headers: { ...buildAuthHeader(client), expect: '100-continue' },
+    headers: { ...buildAuthHeader(authToken), expect: '100-continue' },
     signal: AbortSignal.timeout(POLL_TIMEOUT_MS),
   });
-  const pendingResponse = once(request, 'response').then(async ([response]) =>
-    buildResponse(response.statusCode, await text(response)),
-  );
+  const response = readResponse(request);
   await once(request, 'continue');
   // A round trip through the database lets the poll finish its first read.
-  await sendRequest(client, 'GET /me/settings');
-
-  return { waitForResponse: () => pendingResponse };
+  await api.getSettings();
+  return { response };
 }
 
-function buildAuthHeader({ authToken }: Client) {
-  return authToken ? { authorization: `Bearer ${authToken}` } : {};
-}
-
-function buildResponse(status: number, bodyText: string) {
-  return { status, body: bodyText ? JSON.parse(bodyText) : undefined };
+async function readResponse(request: ClientRequest) {
+  const [response] = await once(request, 'response');
+  const bodyText = await text(response);
+  return { status: response.statusCode, body: bodyText ? JSON.parse(bodyText) : undefined };
 }

@@ -1,9 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-/** A process needs seconds of CPU time to start, and pg-boss about 20 s to reassign its jobs. */
-export const PROCESS_TEST_TIMEOUTS = { testTimeout: 180_000, hookTimeout: 180_000 };
-
 /** Runs a root script and collects both of its output streams. */
 export function spawnNpmScript(
   scriptName: string,

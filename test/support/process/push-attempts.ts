@@ -1,5 +1,5 @@
+import { waitUntil } from '../wait-until';
 import type { Deployment } from './deployment';
-import { waitUntil } from './wait-until';
 
 /** Returns the requests that the local APNs and FCM servers received for one session. */
 export function listPushAttempts({ apns, fcm }: Deployment, sessionId: string) {
@@ -13,11 +13,7 @@ export function listPushAttempts({ apns, fcm }: Deployment, sessionId: string) {
   return [...apnsAttempts, ...fcmAttempts];
 }
 
-export async function waitForPushAttempts(
-  deployment: Deployment,
-  sessionId: string,
-  attemptCount = 1,
-) {
-  await waitUntil(() => listPushAttempts(deployment, sessionId).length >= attemptCount);
+export async function waitForPushAttempts(deployment: Deployment, sessionId: string) {
+  await waitUntil(() => listPushAttempts(deployment, sessionId).length > 0);
   return listPushAttempts(deployment, sessionId);
 }

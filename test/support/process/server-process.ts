@@ -1,3 +1,4 @@
+import { waitUntil } from '../wait-until';
 import { spawnNpmScript } from './npm-script';
 
 export type ServerProcess = ReturnType<typeof spawnServerProcess>;
@@ -11,25 +12,24 @@ export function spawnServerProcess(environment: Record<string, string>) {
     return (getOutput().match(/^\{.*\}\n/gm) ?? []).map((line) => JSON.parse(line));
   }
 
-  function findLogEntry(message: string) {
-    return listLogEntries().find((entry) => entry.msg === message);
+  function isRunning() {
+    return child.exitCode === null && child.signalCode === null;
   }
 
   function waitForLogEntry(message: string) {
-    return new Promise((resolve, reject) => {
-      const resolveIfLogged = () => findLogEntry(message) && resolve(findLogEntry(message));
-      child.stdout.on('data', resolveIfLogged);
-      resolveIfLogged();
-      waitForExit().then(({ output }) =>
-        reject(new Error(`The server exited without logging "${message}":\n${output}`)),
-      );
+    return waitUntil(() => {
+      const entry = listLogEntries().find(({ msg }) => msg === message);
+      if (!entry && child.stdout.readableEnded) {
+        throw new Error(`The server exited without logging "${message}":\n${getOutput()}`);
+      }
+      return entry;
     });
   }
 
   async function kill() {
     // npm cannot forward SIGKILL, so that signal goes to the process id in the server's log.
     const [firstEntry] = listLogEntries();
-    if (firstEntry && child.exitCode === null && child.signalCode === null) {
+    if (firstEntry && isRunning()) {
       process.kill(firstEntry.pid, 'SIGKILL');
     } else {
       child.kill('SIGTERM');

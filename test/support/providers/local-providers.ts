@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { TEST_SECRETS } from '../server/test-secrets';
 import { startApnsServer, startFcmServer } from './push-servers';
 import { startSmtpServer } from './smtp-server';
 import { generateTlsCertificate } from './tls-certificate';
@@ -28,8 +29,8 @@ export async function startLocalProviders() {
     HOST: '127.0.0.1',
     PORT: '0',
     TRUSTED_PROXIES: 'none',
-    PHONE_HASH_PEPPER: 'pepper-of-the-process-tests',
-    HMAC_SECRET: 'hmac-secret-of-the-process-tests-0123456789',
+    PHONE_HASH_PEPPER: TEST_SECRETS.phoneHashPepper,
+    HMAC_SECRET: TEST_SECRETS.hmacSecret,
     SMTP_URL: smtp.url,
     MAIL_FROM: 'Awake Now <codes@example.com>',
     CODE_RECIPIENT_TEMPLATE: '{digits}@sms.example.com',

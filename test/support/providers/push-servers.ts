@@ -5,6 +5,9 @@ import type { TlsCertificate } from './tls-certificate';
 
 export const FCM_ACCESS_TOKEN = 'local-access-token';
 
+/** Generating an RSA key takes longer than a test, so the tests share one. */
+const SERVICE_ACCOUNT_KEY_PAIR = generateKeyPairSync('rsa', { modulusLength: 2048 });
+
 /** Starts a local APNs. `options` addresses it with a new key, which `publicKey` verifies. */
 export async function startApnsServer(certificate: TlsCertificate) {
   const server = await startHttpsServer(certificate, { status: 200 });
@@ -29,7 +32,7 @@ export async function startFcmServer(certificate: TlsCertificate) {
     status: 200,
     body: { access_token: FCM_ACCESS_TOKEN, token_type: 'Bearer', expires_in: 3599 },
   });
-  const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  const { privateKey, publicKey } = SERVICE_ACCOUNT_KEY_PAIR;
   const serviceAccount = {
     project_id: 'example-project',
     client_email: 'push@example.com',

@@ -1,6 +1,7 @@
 import { text } from 'node:stream/consumers';
 
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
+import { vi } from 'vitest';
 
 import { listenOnLoopback } from './loopback-listener';
 import type { TlsCertificate } from './tls-certificate';
@@ -19,7 +20,6 @@ const PASSWORD = 'p@ss/word';
 /** Starts a recording SMTP server that offers STARTTLS and requires the credentials in `url`. */
 export async function startSmtpServer(certificate: TlsCertificate, overrides?: SMTPServerOptions) {
   const mails: RecordedMail[] = [];
-  const connectionErrors: Error[] = [];
   const pendingReplies: (() => void)[] = [];
   let isPaused = false;
   const smtpServer = new SMTPServer({
@@ -45,7 +45,7 @@ export async function startSmtpServer(certificate: TlsCertificate, overrides?: S
     ...overrides,
   });
   // Without a listener, a client that aborts its connection would end the test process.
-  smtpServer.on('error', (error) => connectionErrors.push(error));
+  smtpServer.on('error', vi.fn());
   const listener = await listenOnLoopback(smtpServer.server);
 
   const credentials = [USERNAME, PASSWORD].map(encodeURIComponent).join(':');
@@ -54,7 +54,6 @@ export async function startSmtpServer(certificate: TlsCertificate, overrides?: S
     ...listener,
     url,
     mails,
-    connectionErrors,
     /** Withholds the reply to each RCPT command until `resumeReplies`. */
     pauseReplies: () => {
       isPaused = true;

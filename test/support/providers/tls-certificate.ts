@@ -23,14 +23,12 @@ export async function generateTlsCertificate(): Promise<TlsCertificate> {
 }
 
 /**
- * Generates a certificate and makes it the only root certificate of the calling test file.
+ * Makes `certificate` the only root certificate until the next test starts.
  * `tls.setDefaultCACertificates` can replace the spy once the tests no longer run on Node 20.
  */
-export async function generateTrustedCertificate(): Promise<TlsCertificate> {
-  const certificate = await generateTlsCertificate();
+export function trustCertificate(certificate: TlsCertificate) {
   const { createSecureContext } = tls;
   vi.spyOn(tls, 'createSecureContext').mockImplementation((options) =>
     createSecureContext({ ...options, ca: certificate.cert }),
   );
-  return certificate;
 }

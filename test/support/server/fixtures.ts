@@ -6,14 +6,14 @@ import { createTestServer, START_TIME, type ServerOverrides, type TestServer } f
 
 /**
  * Vitest's `test`, with these fixtures:
- * - `server`: the file's shared server, whose data, clock, fakes and log are reset after each test.
+ * - `server`: the worker's server, whose data, clock, fakes and log are reset after each test.
  * - `startServer(overrides)`: a server for one test. Use it to change a dependency, to run a second
  *   server, or to call `startJobs`, `listen` or `stop`.
- * - `database`: a connection to the file's throwaway database, which all these servers use.
+ * - `database`: a connection to the worker's throwaway database, which all these servers use.
  */
 export const test = baseTest
-  .extend('throwawayDatabase', { scope: 'file' }, () => createThrowawayDatabase())
-  .extend('database', { scope: 'file' }, async ({ throwawayDatabase }, { onCleanup }) => {
+  .extend('throwawayDatabase', { scope: 'worker' }, () => createThrowawayDatabase())
+  .extend('database', { scope: 'worker' }, async ({ throwawayDatabase }, { onCleanup }) => {
     const database = await connectTestDatabase(throwawayDatabase.databaseUrl);
     onCleanup(async () => {
       await database.disconnect();
@@ -21,7 +21,7 @@ export const test = baseTest
     });
     return database;
   })
-  .extend('sharedServer', { scope: 'file' }, async ({ database }, { onCleanup }) => {
+  .extend('sharedServer', { scope: 'worker' }, async ({ database }, { onCleanup }) => {
     const server = await createTestServer(database.databaseUrl);
     onCleanup(() => server.stop());
     return server;

@@ -1,8 +1,12 @@
+export { addMutualLinks } from '../../../dev/server/api-user';
 export * from './fixtures';
 export * from './interleave';
 export * from './jobs';
+export * from './logs';
 export * from './openapi';
 export * from './polls';
+export * from './request-bodies';
 export * from './requests';
+export * from './test-secrets';
 export * from './test-server';
 export * from './test-users';

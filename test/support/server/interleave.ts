@@ -1,5 +1,4 @@
-import { vi } from 'vitest';
-
+import { waitUntil } from '../wait-until';
 import { collectOutcomes } from './requests';
 import type { TestDatabase } from './test-database';
 
@@ -19,10 +18,7 @@ export async function interleaveCalls(
     for (const startCall of calls) {
       runningCallCount += 1;
       outcomes.push(collectOutcomes([startCall()]).finally(() => (runningCallCount -= 1)));
-      await vi.waitUntil(
-        async () => (await countBlockedConnections(database)) >= runningCallCount,
-        { interval: 2, timeout: 10_000 },
-      );
+      await waitUntil(async () => (await countBlockedConnections(database)) >= runningCallCount);
     }
   } finally {
     await database.queryRows('COMMIT');

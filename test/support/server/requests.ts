@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
-import type { ProblemReport, StartSessionRequest } from '@awake-now/protocol';
 import type { InjectOptions } from 'fastify';
 
 import { createApiClient } from '../../../apps/mobile/src/api/api-client';
@@ -18,6 +15,10 @@ export function createTestApi(server: TestServer, authToken?: string) {
   });
 }
 
+export function buildAuthHeader(authToken?: string) {
+  return authToken ? { authorization: `Bearer ${authToken}` } : {};
+}
+
 /** Sends any request, valid or not. The `date` header is omitted so that results are comparable. */
 export async function sendRequest(
   server: TestServer,
@@ -25,7 +26,7 @@ export async function sendRequest(
 ) {
   const response = await server.app.inject({
     ...options,
-    headers: { ...(authToken && { authorization: `Bearer ${authToken}` }), ...options.headers },
+    headers: { ...buildAuthHeader(authToken), ...options.headers },
   });
   return {
     status: response.statusCode,
@@ -40,24 +41,4 @@ export async function collectOutcomes(calls: Promise<unknown>[]) {
   return results
     .map((result) => (result.status === 'fulfilled' ? 'ok' : result.reason.errorCode))
     .sort();
-}
-
-export function buildStartRequest(overrides?: Partial<StartSessionRequest>): StartSessionRequest {
-  return { id: randomUUID(), durationMinutes: 30, ...overrides };
-}
-
-export function buildProblemReport(overrides?: Partial<ProblemReport>): ProblemReport {
-  return {
-    id: randomUUID(),
-    appVersion: '1.0.0',
-    osVersion: 'iOS 26.1',
-    deviceModel: 'iPhone 15',
-    errorCodes: ['network_timeout'],
-    note: 'The list did not update.',
-    ...overrides,
-  };
-}
-
-export function buildIncorrectCode(verificationCode: string) {
-  return verificationCode === '000000' ? '000001' : '000000';
 }

@@ -7,6 +7,7 @@ const ROOT_TABLES = [
   'verification_codes',
   'enrolled_phone_numbers',
   'rate_limit_counters',
+  'pgboss.schedule',
   'pgboss.job',
 ];
 
@@ -16,6 +17,7 @@ export type TestDatabase = Awaited<ReturnType<typeof connectTestDatabase>>;
 export async function connectTestDatabase(databaseUrl: string) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
+  // No test outlives a crash of PostgreSQL, so no commit needs to wait for the disk.
   await client.query(`ALTER DATABASE ${client.database} SET synchronous_commit = off`);
   await client.query("SET TIME ZONE 'UTC'");
 

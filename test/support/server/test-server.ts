@@ -6,15 +6,11 @@ import type { ServerDependencies } from '../../../apps/server/src/server-depende
 import { createFakeClock } from '../../../dev/fakes/fake-clock';
 import { createFakeCodeMailer } from '../../../dev/fakes/fake-code-mailer';
 import { createFakePushProvider } from '../../../dev/fakes/fake-push-provider';
+import { TEST_SECRETS } from './test-secrets';
 
 export const START_TIME = '2027-01-12T03:10:00.000Z';
 /** `START_TIME`, truncated to its UTC date. */
 export const START_DATE = '2027-01-12T00:00:00.000Z';
-
-export const TEST_SECRETS = {
-  phoneHashPepper: 'test-phone-hash-pepper',
-  hmacSecret: 'test-hmac-secret-of-32-characters',
-};
 
 export type ServerOverrides = Partial<Omit<ServerDependencies, 'limits'>> & {
   limits?: Partial<Limits>;

@@ -1,9 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
-import { hashPhoneNumber, type DevicePlatform } from '@awake-now/protocol';
+import { hashPhoneNumber, type DevicePlatform, type VerifyCodeRequest } from '@awake-now/protocol';
 
+import type { ApiClient } from '../../../apps/mobile/src/api/api-client';
+import { addMutualLinks } from '../../../dev/server/api-user';
 import { createTestApi } from './requests';
-import { TEST_SECRETS, type TestServer } from './test-server';
+import { TEST_SECRETS } from './test-secrets';
+import type { TestServer } from './test-server';
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
@@ -45,12 +48,22 @@ export async function createUser(server: TestServer, options: UserOptions = {}) 
     platform = 'ios',
   } = options;
   const verificationCode = await requestCode(server, phoneNumber);
-  const { authToken, userId } = await createTestApi(server).verifyCode({
-    phoneNumber,
-    verificationCode,
-  });
-  const api = createTestApi(server, authToken);
-  const pushToken = randomUUID();
+  return completeSignIn(
+    (authToken) => createTestApi(server, authToken),
+    { phoneNumber, verificationCode },
+    platform,
+  );
+}
+
+/** Verifies the code, then registers a device token unless `platform` is null. */
+export async function completeSignIn(
+  createApi: (authToken?: string) => ApiClient,
+  { phoneNumber, verificationCode }: VerifyCodeRequest,
+  platform: DevicePlatform | null,
+) {
+  const { authToken, userId } = await createApi().verifyCode({ phoneNumber, verificationCode });
+  const api = createApi(authToken);
+  const pushToken = randomBytes(32).toString('hex');
   if (platform) {
     await api.registerDeviceToken({ platform, pushToken });
   }
@@ -72,16 +85,11 @@ export async function createUsers(server: TestServer, userCount: number) {
   return users;
 }
 
-export async function linkMutually(user: TestUser, otherUser: TestUser) {
-  await user.api.addLink(otherUser.phoneHash);
-  await otherUser.api.addLink(user.phoneHash);
-}
-
 /** The first user is mutual with each of the others. */
 export async function createMutualUsers(server: TestServer, userCount = 2) {
   const users = await createUsers(server, userCount);
   for (const member of users.slice(1)) {
-    await linkMutually(users[0], member);
+    await addMutualLinks(users[0], member);
   }
   return users;
 }

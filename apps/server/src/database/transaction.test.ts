@@ -1,21 +1,18 @@
 import { pino } from 'pino';
-import { expect, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 
-import { test as serverTest, TEST_SECRETS } from '../../../../test/support/server';
+import { test, TEST_SECRETS } from '../../../../test/support/server';
 import { isDatabaseUnavailableError, isDeadlockError } from './database-errors';
 import { closeDatabase, openDatabase } from './open-database';
 import { rateLimitCounters } from './schema';
 import { runTransaction } from './transaction';
 
-const test = serverTest.extend('pool', async ({ database: { databaseUrl } }, { onCleanup }) => {
-  const pool = await openDatabase({
-    ...TEST_SECRETS,
-    databaseUrl,
-    logger: pino({ enabled: false }),
-  });
-  onCleanup(() => closeDatabase(pool));
+async function openPool({ databaseUrl }) {
+  const logger = pino({ enabled: false });
+  const pool = await openDatabase({ ...TEST_SECRETS, databaseUrl, logger });
+  onTestFinished(() => closeDatabase(pool));
   return pool;
-});
+}
 
 function raiseDeadlock(transaction) {
   return transaction.execute('DO $$ BEGIN RAISE deadlock_detected; END $$');
@@ -25,7 +22,9 @@ function terminateConnection(transaction) {
   return transaction.execute('SELECT pg_terminate_backend(pg_backend_pid())');
 }
 
-test('rolls back when the body throws', async ({ pool }) => {
+test('rolls back when the body throws', async ({ database }) => {
+  const pool = await openPool(database);
+
   const result = runTransaction(pool, async (transaction) => {
     await transaction.insert(rateLimitCounters).values({ key: 'uncommitted' });
     throw new Error('Body failed');
@@ -35,7 +34,8 @@ test('rolls back when the body throws', async ({ pool }) => {
   expect(await pool.$count(rateLimitCounters)).toBe(0);
 });
 
-test('runs the body again after a deadlock', async ({ pool }) => {
+test('runs the body again after a deadlock', async ({ database }) => {
+  const pool = await openPool(database);
   const body = vi.fn().mockImplementationOnce(raiseDeadlock).mockResolvedValue('committed');
 
   const result = await runTransaction(pool, body);
@@ -43,7 +43,8 @@ test('runs the body again after a deadlock', async ({ pool }) => {
   expect(result).toBe('committed');
 });
 
-test('rejects after three deadlocks', async ({ pool }) => {
+test('rejects after three deadlocks', async ({ database }) => {
+  const pool = await openPool(database);
   const body = vi.fn(raiseDeadlock);
 
   const result = runTransaction(pool, body);
@@ -52,13 +53,17 @@ test('rejects after three deadlocks', async ({ pool }) => {
   expect(body).toHaveBeenCalledTimes(3);
 });
 
-test('reports a terminated connection as unavailability', async ({ pool }) => {
+test('reports a terminated connection as unavailability', async ({ database }) => {
+  const pool = await openPool(database);
+
   const result = runTransaction(pool, terminateConnection);
 
   await expect(result).rejects.toSatisfy(isDatabaseUnavailableError);
 });
 
-test('removes a terminated connection from the pool', async ({ pool }) => {
+test('removes a terminated connection from the pool', async ({ database }) => {
+  const pool = await openPool(database);
+
   await Promise.allSettled([runTransaction(pool, terminateConnection)]);
 
   expect(pool.$client.totalCount).toBe(0);

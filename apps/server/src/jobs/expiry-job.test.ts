@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@awake-now/protocol';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import {
   buildProblemReport,
   buildStartRequest,
   createMutualUsers,
   createUser,
+  enqueueExpiryJob,
   requestCode,
   START_DATE,
   START_TIME,
@@ -73,7 +74,7 @@ test('deletes a backlog that exceeds one batch', async ({ server, database }) =>
   expect(await database.queryRows('SELECT FROM awake_sessions')).toEqual([]);
 });
 
-test.for([
+describe.for([
   {
     record: 'the end of an unknown session',
     tableName: 'awake_sessions',
@@ -92,19 +93,23 @@ test.for([
     retentionMs: 11 * MS_PER_MINUTE,
     createRecord: ({ phoneNumber }, server) => requestCode(server, phoneNumber),
   },
-])(
-  'retains $record for exactly $retentionMs ms',
-  async ({ tableName, retentionMs, createRecord }, { server, database }) => {
+])('$record', ({ tableName, retentionMs, createRecord }) => {
+  test('is kept until its retention period ends', async ({ server, database }) => {
     await createRecord(await createUser(server), server);
 
     await runExpiryJobAfter(server, retentionMs - 1);
-    const rowsBefore = await database.queryRows(`SELECT FROM ${tableName}`);
-    await runExpiryJobAfter(server, 1);
-    const rowsAfter = await database.queryRows(`SELECT FROM ${tableName}`);
 
-    expect([rowsBefore.length, rowsAfter.length]).toEqual([1, 0]);
-  },
-);
+    expect(await database.queryRows(`SELECT FROM ${tableName}`)).toHaveLength(1);
+  });
+
+  test('is deleted when its retention period ends', async ({ server, database }) => {
+    await createRecord(await createUser(server), server);
+
+    await runExpiryJobAfter(server, retentionMs);
+
+    expect(await database.queryRows(`SELECT FROM ${tableName}`)).toEqual([]);
+  });
+});
 
 test('deletes only the rate-limit counters whose window has ended', async ({
   server,
@@ -120,4 +125,28 @@ test('deletes only the rate-limit counters whose window has ended', async ({
   expect(await database.queryRows('SELECT key FROM rate_limit_counters')).toEqual([
     { key: 'current' },
   ]);
+});
+
+test('schedules the expiry job for every minute', async ({ startServer, database }) => {
+  const server = await startServer();
+
+  await server.startJobs();
+
+  expect(await database.queryRows('SELECT name, cron FROM pgboss.schedule')).toEqual([
+    { name: 'expiry', cron: '* * * * *' },
+  ]);
+});
+
+test('expires sessions when the scheduled job runs', async ({ startServer, database }) => {
+  const server = await startServer();
+  const user = await createUser(server);
+  const session = await user.api.startSession(buildStartRequest());
+  server.clock.setTime(Date.parse(session.endsAt));
+  await server.startJobs();
+
+  await enqueueExpiryJob(database);
+
+  await expect
+    .poll(() => database.queryRows('SELECT state FROM awake_sessions'))
+    .toEqual([{ state: 'expired' }]);
 });

@@ -9,7 +9,7 @@ import type { ServerDependencies } from '../server-dependencies';
 
 const MAX_CONNECTION_COUNT = 4;
 const STOP_TIMEOUT_MS = 15_000;
-/** How often pg-boss looks for the jobs of a process that has died. */
+/** How often pg-boss looks for the jobs of a terminated process. */
 const SUPERVISE_INTERVAL_SECONDS = 5;
 /** How often pg-boss deletes the finished jobs that are past their queue's `deleteAfterSeconds`. */
 const MAINTENANCE_INTERVAL_SECONDS = 60;

@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js';
 
-/** Returns the IPv4 address, or the /64 prefix of an IPv6 address: one client controls a whole /64. */
+/** Returns the IPv4 address, or the IPv6 /64 prefix: one client controls a whole /64. */
 export function getClientNetwork(ipAddress: string): string {
   // A trusted proxy may forward a value that is not an address, such as `unknown`.
   if (!ipaddr.isValid(ipAddress)) {

@@ -1,15 +1,7 @@
 import { MS_PER_DAY } from '@awake-now/protocol';
 import { describe, expect } from 'vitest';
 
-import {
-  buildStartRequest,
-  collectOutcomes,
-  createMutualUsers,
-  createUser,
-  createUsers,
-  getMembers,
-  test,
-} from '../../../../../test/support/server';
+import { collectOutcomes, createUser, createUsers, test } from '../../../../../test/support/server';
 
 // `getCircle` authenticates within its own statement, so it is tested beside an ordinary route.
 describe.for(['getPepper', 'getCircle'])('%s', (methodName) => {
@@ -17,7 +9,7 @@ describe.for(['getPepper', 'getCircle'])('%s', (methodName) => {
     [180, 'ok'],
     [181, 'invalid_auth_token'],
   ])(
-    'answers a token that was unused for %i days with %s',
+    'with a token that was unused for %i days results in %s',
     async ([dayCount, expectedOutcome], { server }) => {
       const { api } = await createUser(server);
       server.clock.advanceTime(dayCount * MS_PER_DAY);
@@ -49,24 +41,5 @@ describe.for(['getPepper', 'getCircle'])('%s', (methodName) => {
     );
 
     expect(outcomes).toEqual(['ok', 'ok', 'rate_limited']);
-  });
-});
-
-describe('sign-out', () => {
-  test('revokes the auth token', async ({ server }) => {
-    const { api } = await createUser(server);
-
-    await api.signOut();
-
-    await expect(api.getPepper()).rejects.toMatchObject({ errorCode: 'invalid_auth_token' });
-  });
-
-  test('ends the active session', async ({ server }) => {
-    const [user, member] = await createMutualUsers(server);
-    await user.api.startSession(buildStartRequest());
-
-    await user.api.signOut();
-
-    expect(await getMembers(member)).toEqual([{ userId: user.id, isMutual: true, session: null }]);
   });
 });

@@ -60,13 +60,13 @@ test('responds identically for enrolled and unenrolled numbers', async ({
 }) => {
   const server = await startServer({ codeRecipientTemplate: null });
   await enrollPhoneNumber(database.connection, TEST_SECRETS, { phoneNumber, mailAddress });
-  const requestTwice = async (body) => [
+  const sendTwoRequests = async (body) => [
     await sendCodeRequest(server, { body }),
     await sendCodeRequest(server, { body }),
   ];
 
-  const enrolledResponses = await requestTwice({ phoneNumber });
-  const unenrolledResponses = await requestTwice({ phoneNumber: buildPhoneNumber(1) });
+  const enrolledResponses = await sendTwoRequests({ phoneNumber });
+  const unenrolledResponses = await sendTwoRequests({ phoneNumber: buildPhoneNumber(1) });
 
   expect(unenrolledResponses).toEqual(enrolledResponses);
 });

@@ -28,7 +28,7 @@ async function failAttempts(server, verificationCode, attemptCount) {
   return responses;
 }
 
-test('issues a working auth token for the correct code', async ({ server }) => {
+test('issues a valid auth token for the correct code', async ({ server }) => {
   const verificationCode = await requestCode(server, phoneNumber);
 
   const { authToken } = await verifyCode(server, verificationCode);
@@ -110,19 +110,19 @@ test('refuses the code of another number', async ({ server }) => {
 });
 
 test('loads the existing account on a second sign-in', async ({ server }) => {
-  const firstPhone = await createUser(server, { phoneNumber });
+  const firstSignIn = await createUser(server, { phoneNumber });
 
-  const secondPhone = await createUser(server, { phoneNumber });
+  const secondSignIn = await createUser(server, { phoneNumber });
 
-  expect(secondPhone.id).toBe(firstPhone.id);
+  expect(secondSignIn.id).toBe(firstSignIn.id);
 });
 
 test("revokes the previous phone's auth token", async ({ server }) => {
-  const firstPhone = await createUser(server, { phoneNumber });
+  const firstSignIn = await createUser(server, { phoneNumber });
 
   await createUser(server, { phoneNumber });
 
-  await expect(firstPhone.api.getPepper()).rejects.toMatchObject({
+  await expect(firstSignIn.api.getPepper()).rejects.toMatchObject({
     errorCode: 'invalid_auth_token',
   });
 });

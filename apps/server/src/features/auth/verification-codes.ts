@@ -105,8 +105,11 @@ function assertResendIntervalElapsed(
   { clock, limits }: ServerContext,
   storedCode: StoredCode | undefined,
 ): void {
+  if (!storedCode) {
+    return;
+  }
   const intervalSeconds = limits.codeResendIntervalSeconds;
-  const ageMs = clock.getTimeMs() - (storedCode?.issuedAt.getTime() ?? -Infinity);
+  const ageMs = clock.getTimeMs() - storedCode.issuedAt.getTime();
   const remainingMs = intervalSeconds * MS_PER_SECOND - ageMs;
   if (remainingMs > 0) {
     const reason = `phoneNumber was issued a code less than ${intervalSeconds} s ago`;

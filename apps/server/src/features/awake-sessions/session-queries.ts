@@ -42,7 +42,7 @@ export async function markBatchExpired(transaction: Transaction, now: Date): Pro
   const rows = await transaction
     .update(awakeSessions)
     .set({ state: 'expired' })
-    .where(matchBatch(transaction, isElapsed))
+    .where(buildBatchCondition(transaction, isElapsed))
     .returning({ userId: awakeSessions.userId });
   return rows.map((row) => row.userId);
 }
@@ -51,7 +51,7 @@ export async function markBatchExpired(transaction: Transaction, now: Date): Pro
 export function deleteSessionBatch(transaction: Transaction, cutoffTime: Date): Promise<string[]> {
   return deleteSessions(
     transaction,
-    matchBatch(transaction, lte(awakeSessions.endsAt, cutoffTime)),
+    buildBatchCondition(transaction, lte(awakeSessions.endsAt, cutoffTime)),
   );
 }
 
@@ -68,7 +68,7 @@ async function deleteSessions(transaction: Transaction, condition: SQL): Promise
   return rows.map((row) => row.key);
 }
 
-function matchBatch(transaction: Transaction, condition: SQL | undefined): SQL {
+function buildBatchCondition(transaction: Transaction, condition: SQL | undefined): SQL {
   const batchKeys = transaction
     .select({ key: awakeSessions.key })
     .from(awakeSessions)

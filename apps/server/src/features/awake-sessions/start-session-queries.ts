@@ -12,8 +12,8 @@ interface StartPreconditions {
 }
 
 /**
- * Reads what decides a start. It also expires the user's elapsed session, which would otherwise
- * occupy the unique index on active sessions until the expiry job runs.
+ * Reads the preconditions of a start. It also expires the user's elapsed session, which would
+ * otherwise occupy the unique index on active sessions until the expiry job runs.
  */
 export const prepareStartStatement = defineStatement<
   { userId: string; id: string; now: Date; windowStart: Date },

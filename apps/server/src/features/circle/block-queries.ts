@@ -19,7 +19,7 @@ export async function hasBlock(
   blockerId: string,
   blockedUserId: string,
 ): Promise<boolean> {
-  return (await transaction.$count(blocks, matchBlock(blockerId, blockedUserId))) > 0;
+  return (await transaction.$count(blocks, buildBlockCondition(blockerId, blockedUserId))) > 0;
 }
 
 export async function hasBlockBetween(
@@ -27,7 +27,10 @@ export async function hasBlockBetween(
   userId: string,
   otherUserId: string,
 ): Promise<boolean> {
-  const condition = or(matchBlock(userId, otherUserId), matchBlock(otherUserId, userId));
+  const condition = or(
+    buildBlockCondition(userId, otherUserId),
+    buildBlockCondition(otherUserId, userId),
+  );
   return (await transaction.$count(blocks, condition)) > 0;
 }
 
@@ -47,7 +50,7 @@ export async function activateBlock(
   await transaction
     .update(blocks)
     .set({ isDeferred: false })
-    .where(matchBlock(blockerId, blockedUserId));
+    .where(buildBlockCondition(blockerId, blockedUserId));
 }
 
 export async function deleteBlock(
@@ -55,9 +58,9 @@ export async function deleteBlock(
   blockerId: string,
   blockedUserId: string,
 ): Promise<void> {
-  await transaction.delete(blocks).where(matchBlock(blockerId, blockedUserId));
+  await transaction.delete(blocks).where(buildBlockCondition(blockerId, blockedUserId));
 }
 
-function matchBlock(blockerId: string, blockedUserId: string): SQL | undefined {
+function buildBlockCondition(blockerId: string, blockedUserId: string): SQL | undefined {
   return and(eq(blocks.blockerId, blockerId), eq(blocks.blockedUserId, blockedUserId));
 }

@@ -87,12 +87,19 @@ test('refuses the 101st link attempt in a day', async ({ server }) => {
   expect(outcomes).toEqual(['rate_limited', ...Array(100).fill('user_not_found')]);
 });
 
-test("removes only the caller's link", async ({ server }) => {
+test("removes the caller's link", async ({ server }) => {
+  const [user, member] = await createMutualUsers(server);
+
+  await user.api.removeLink(member.id);
+
+  expect(await getMembers(user)).toEqual([]);
+});
+
+test('leaves the removed member with a one-way link', async ({ server }) => {
   const [user, member] = await createMutualUsers(server);
   await user.api.startSession(buildStartRequest());
 
   await user.api.removeLink(member.id);
 
-  expect(await getMembers(user)).toEqual([]);
   expect(await getMembers(member)).toEqual([{ userId: user.id, isMutual: false, session: null }]);
 });

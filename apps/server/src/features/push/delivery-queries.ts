@@ -23,7 +23,7 @@ export interface ClaimedDelivery {
 
 /**
  * Claims the due deliveries. It counts the attempt and schedules the retry before anything is sent,
- * so a process that dies during the attempt neither loses the delivery nor exceeds the maximum.
+ * so a crash during the attempt neither loses the delivery nor exceeds the maximum.
  */
 export const claimDeliveriesStatement = defineStatement<
   { sessionKeys: string[]; platform: DevicePlatform; now: Date; retryAt: Date },

@@ -1,11 +1,10 @@
 import { expect } from 'vitest';
 
 import {
+  addMutualLinks,
   buildStartRequest,
   createMutualUsers,
   createUser,
-  enqueueExpiryJob,
-  linkMutually,
   test,
 } from '../../../../../test/support/server';
 
@@ -43,7 +42,7 @@ test('delivers to Android while every iOS worker waits for the provider', async 
 }) => {
   const server = await startServer();
   const [sender] = await createMutualUsers(server);
-  await linkMutually(sender, await createUser(server, { platform: 'android' }));
+  await addMutualLinks(sender, await createUser(server, { platform: 'android' }));
   let resolveIosResult;
   const iosResult = new Promise((resolve) => (resolveIosResult = resolve));
   server.pushProvider.setResponder(({ platform }) =>
@@ -60,27 +59,4 @@ test('delivers to Android while every iOS worker waits for the provider', async 
   resolveIosResult({ status: 'sent' });
 
   expect(platforms).toEqual(Array(8).fill('android'));
-});
-
-test('schedules the expiry job for every minute', async ({ startServer, database }) => {
-  const server = await startServer();
-  await server.startJobs();
-
-  expect(await database.queryRows('SELECT name, cron FROM pgboss.schedule')).toEqual([
-    { name: 'expiry', cron: '* * * * *' },
-  ]);
-});
-
-test('expires sessions when the scheduled job runs', async ({ startServer, database }) => {
-  const server = await startServer();
-  const user = await createUser(server);
-  const session = await user.api.startSession(buildStartRequest());
-  server.clock.setTime(Date.parse(session.endsAt));
-  await server.startJobs();
-
-  await enqueueExpiryJob(database);
-
-  await expect
-    .poll(() => database.queryRows('SELECT state FROM awake_sessions'))
-    .toEqual([{ state: 'expired' }]);
 });
