@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const serverErrorCodeSchema = z.enum([
+const serverErrorCodeSchema = z.enum([
   'invalid_request',
   'request_too_large',
   'route_not_found',
