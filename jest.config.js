@@ -12,10 +12,13 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
   'uuid',
 ];
 
+const LIBRARY_BABEL_CONFIG_PATH = `${import.meta.dirname}/test/support/app/library-babel-config.cjs`;
+
 function buildProject(platform, preset) {
   const [babelJestPath, babelOptions] = preset.transform['\\.[jt]sx?$'];
-  // Metro sets this flag for the app's own source when `experiments.reactCompiler` is on.
-  const compilerCaller = { ...babelOptions.caller, supportsReactCompiler: true };
+  // Metro passes the same flags. Without `engine`, Babel also rewrites classes and async functions.
+  const caller = { ...babelOptions.caller, engine: 'hermes' };
+  const appCaller = { ...caller, supportsReactCompiler: true };
 
   return {
     displayName: platform,
@@ -30,20 +33,28 @@ function buildProject(platform, preset) {
     setupFilesAfterEnv: ['<rootDir>/test/support/app/jest-setup.ts'],
     resolver: 'react-native-reanimated/jest/resolver.js',
     transform: {
-      '/apps/mobile/src/.+\\.tsx?$': [babelJestPath, { ...babelOptions, caller: compilerCaller }],
-      '\\.mjs$': [babelJestPath, babelOptions],
+      '/node_modules/.+\\.(mjs|[jt]sx?)$': [
+        babelJestPath,
+        { configFile: LIBRARY_BABEL_CONFIG_PATH, caller },
+      ],
+      '/apps/mobile/src/.+\\.tsx?$': [babelJestPath, { ...babelOptions, caller: appCaller }],
+      '\\.[jt]sx?$': [babelJestPath, { ...babelOptions, caller }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+      // Large bundles that are plain CommonJS.
+      '/node_modules/(react-native/Libraries/Renderer/implementations/|expo/virtual/streams)',
     ],
   };
 }
 
 export default {
   projects: [buildProject('ios', getIOSPreset()), buildProject('android', getAndroidPreset())],
-  // Each worker runs a server process with its own pool of database connections.
+  globalSetup: '<rootDir>/test/support/app/jest-global-setup.js',
+  testSequencer: '<rootDir>/test/support/app/jest-sequencer.js',
+  // Each worker's server has its own pool of database connections.
   maxWorkers: 2,
-  // With an empty cache, a file's first test also compiles React Native's lazily loaded modules.
+  // With an empty cache, a file's first test also compiles the lazily imported library modules.
   testTimeout: 120_000,
 };

@@ -1,19 +1,20 @@
-import { ANDROID_CHANNEL_ID, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@awake-now/protocol';
+import { ANDROID_CHANNEL_ID, MS_PER_MINUTE } from '@awake-now/protocol';
 import { expect, test } from '@jest/globals';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { FakePhone } from '../../dev/fakes/fake-phone';
 import { addMutualLinks } from '../../dev/server/api-user';
 import { setUpAppHarness } from '../support/app/app-harness';
-import { createFriendPhones } from '../support/app/friend-phones';
+import { createFriendPhones } from '../support/app/phone-fixtures';
+import { waitForResponse } from '../support/app/phone-requests';
 import { launchApp } from '../support/app/rendering';
-import {
-  listTexts,
-  pressButton,
-  startFirstSession,
-  waitForResponse,
-} from '../support/app/screen-actions';
-import { startSession } from '../support/app/test-users';
+import { pressButton, startFirstSession, toggleQuietHours } from '../support/app/screen-actions';
+import { findButton, listTexts } from '../support/app/screen-queries';
+import { getOwnSession, startSession } from '../support/app/test-users';
+
+/** Tokyo is UTC+9 all year. */
+const TOKYO_3_AM_UTC_TIME = '18:00';
+const TOKYO_5_AM_UTC_TIME = '20:00';
 
 const harness = setUpAppHarness();
 
@@ -23,21 +24,16 @@ async function startSessionOnPhone(phone: FakePhone) {
   await screen.findByText('You’re up');
 }
 
-/** Turns on quiet hours of 01:00–05:00 in Tokyo, which is UTC+9 all year. */
+/** Enables quiet hours of 01:00–05:00 in Tokyo. */
 async function enableTokyoQuietHours(phone: FakePhone) {
   phone.deviceInfo.setTimeZone('Asia/Tokyo');
   await launchApp(phone);
   await waitForResponse(phone, 'PATCH /me/settings', 'Asia/Tokyo');
   await pressButton('Settings');
-  await userEvent.press(await screen.findByRole('switch', { name: 'Quiet hours' }));
-  await screen.findByRole('button', { name: 'Start, 1:00 AM' });
-  await screen.findByRole('button', { name: 'End, 5:00 AM' });
+  await toggleQuietHours();
+  await findButton('Start, 1:00 AM');
+  await findButton('End, 5:00 AM');
   await waitForResponse(phone, 'PATCH /me/settings', 'quietHours');
-}
-
-function advanceToTokyoHour(hour: number) {
-  const timeOfDayMs = (harness.getTimeMs() + 9 * MS_PER_HOUR) % MS_PER_DAY;
-  return harness.advanceTime(MS_PER_DAY - timeOfDayMs + hour * MS_PER_HOUR);
 }
 
 test('check 3: a friend whose app is closed gets one silent notification', async () => {
@@ -46,7 +42,7 @@ test('check 3: a friend whose app is closed gets one silent notification', async
   await startSessionOnPhone(helenPhone);
   const pushes = await harness.collectPushes(mayaPhone);
 
-  const sessionId = (await helen.api.getCircle()).ownSession?.id;
+  const sessionId = (await getOwnSession(helen)).id;
   const title = 'A friend is up';
   const expectedPayloads = {
     ios: {
@@ -58,7 +54,7 @@ test('check 3: a friend whose app is closed gets one silent notification', async
       notification: { title },
       data: { session_id: sessionId },
       android: expect.objectContaining({
-        notification: { channel_id: ANDROID_CHANNEL_ID, tag: sessionId },
+        notification: { channel_id: ANDROID_CHANNEL_ID, tag: sessionId, visibility: 'PUBLIC' },
       }),
     },
   };
@@ -76,7 +72,7 @@ test('check 4: a friend who is up is at the top of Home, with a Call button', as
 
   await launchApp(mayaPhone);
 
-  expect(await screen.findByRole('button', { name: 'Call Helen Brooks' })).toBeOnTheScreen();
+  expect(await findButton('Call Helen Brooks')).toBeOnTheScreen();
   await screen.findByText('Bea Lindqvist');
   expect(listTexts(/Helen|Bea|up for/)).toEqual(['Helen Brooks', 'up for 0 min', 'Bea Lindqvist']);
 });
@@ -85,20 +81,20 @@ test('check 5: a session is over on both phones after its 30 minutes', async () 
   const { helenPhone, mayaPhone } = await createFriendPhones(harness);
   await startSessionOnPhone(helenPhone);
   await launchApp(mayaPhone);
-  await screen.findByRole('button', { name: 'Call Helen Brooks' });
+  await findButton('Call Helen Brooks');
 
   await harness.advanceTime(30 * MS_PER_MINUTE);
 
   await screen.findByRole('heading', { name: 'Your circle' });
   expect(listTexts(/Up now|Helen|up for|^Call$/)).toEqual(['Helen Brooks']);
   await launchApp(helenPhone);
-  expect(await screen.findByRole('button', { name: 'I’m up' })).toBeOnTheScreen();
+  expect(await findButton('I’m up')).toBeOnTheScreen();
 });
 
 test('check 6: a friend gets no push during her quiet hours', async () => {
   const { helenPhone, mayaPhone } = await createFriendPhones(harness);
   await enableTokyoQuietHours(mayaPhone);
-  await advanceToTokyoHour(3);
+  await harness.advanceToUtcTime(TOKYO_3_AM_UTC_TIME);
 
   await startSessionOnPhone(helenPhone);
 
@@ -108,7 +104,7 @@ test('check 6: a friend gets no push during her quiet hours', async () => {
 test('a friend gets a push once her quiet hours are over', async () => {
   const { helenPhone, mayaPhone } = await createFriendPhones(harness);
   await enableTokyoQuietHours(mayaPhone);
-  await advanceToTokyoHour(5);
+  await harness.advanceToUtcTime(TOKYO_5_AM_UTC_TIME);
 
   await startSessionOnPhone(helenPhone);
 

@@ -4,19 +4,25 @@ import { expect, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { setUpAppHarness } from '../support/app/app-harness';
-import { createFriendPhones } from '../support/app/friend-phones';
+import {
+  createFriendPhones,
+  createHelenPhone,
+  launchSyncedApp,
+  openHome,
+} from '../support/app/phone-fixtures';
+import { waitForResponse } from '../support/app/phone-requests';
 import { launchApp } from '../support/app/rendering';
 import {
   completeSignIn,
-  listTexts,
-  pasteText,
+  enterReportNote,
   pressButton,
+  pressButtons,
   startFirstSession,
-  waitForResponse,
 } from '../support/app/screen-actions';
+import { findButton, listTexts } from '../support/app/screen-queries';
+import { EMPTY_CIRCLE_TEXT, WELCOME_TEXT } from '../support/app/screen-texts';
+import { queryServerRows } from '../support/app/server-database';
 import { startSession } from '../support/app/test-users';
-
-const EMPTY_CIRCLE_TEXT = 'Your circle is empty — add someone';
 
 const harness = setUpAppHarness();
 
@@ -54,7 +60,7 @@ test('check 2: a person who has not added the user back stays under Waiting', as
 test('check 7: a block hides two friends from each other, pushes included', async () => {
   const { helenPhone, mayaPhone } = await createFriendPhones(harness);
   await launchApp(mayaPhone);
-  await userEvent.longPress(await screen.findByRole('button', { name: 'Helen Brooks' }));
+  await userEvent.longPress(await findButton('Helen Brooks'));
 
   await pressButton('Block');
   await screen.findByText('Block Helen Brooks?');
@@ -68,41 +74,36 @@ test('check 7: a block hides two friends from each other, pushes included', asyn
   expect(await harness.collectPushes(mayaPhone)).toEqual([]);
 });
 
-test('check 10: a problem report holds only the app details and the note', async () => {
-  const { helenPhone } = await createFriendPhones(harness);
-  helenPhone.network.failRequests('PUT /me/device-token');
-  await launchApp(helenPhone);
-  await screen.findByText('Maya Okafor');
-  await pressButton('Settings');
-  await pressButton('Report a problem');
-  await pasteText('Your note', 'The countdown stopped.');
-  await pressButton('Preview report');
+test('check 10: a stored problem report holds only the app details with the note', async () => {
+  const { helen, phone } = await createHelenPhone(harness);
+  phone.network.failRequests('PUT /me/device-token');
+  await launchSyncedApp(phone);
+  await enterReportNote('The countdown stopped.');
 
-  await pressButton('Send report');
+  await pressButtons('Preview report', 'Send report');
   await screen.findByText('Report sent');
 
-  const { appVersion, osVersion, deviceModel } = helenPhone.deviceInfo;
-  const request = await waitForResponse(helenPhone, 'POST /problem-reports');
-  expect(JSON.parse(request.body ?? '')).toEqual({
-    id: expect.any(String),
-    appVersion,
-    osVersion,
-    deviceModel,
-    errorCodes: ['network_unreachable'],
-    note: 'The countdown stopped.',
-  });
+  expect(await queryServerRows(harness, 'SELECT * FROM problem_reports')).toEqual([
+    {
+      id: expect.any(String),
+      user_id: helen.account.userId,
+      created_on: expect.any(Date),
+      app_version: phone.deviceInfo.appVersion,
+      os_version: phone.deviceInfo.osVersion,
+      device_model: phone.deviceInfo.deviceModel,
+      error_codes: ['network_unreachable'],
+      note: 'The countdown stopped.',
+    },
+  ]);
 });
 
 test('check 11: signing in after a two-tap deletion starts with an empty circle', async () => {
-  const { helen, helenPhone } = await createFriendPhones(harness);
-  await launchApp(helenPhone);
-  await screen.findByText('Maya Okafor');
+  const { helen } = await openHome(harness);
   await pressButton('Settings');
 
-  await pressButton('Delete account');
-  await pressButton('Delete everything');
+  await pressButtons('Delete account', 'Delete everything');
 
-  expect(await screen.findByText('Someone you love might be up too.')).toBeOnTheScreen();
+  expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
   await completeSignIn(harness, helen.phoneNumber);
   expect(await screen.findByText(EMPTY_CIRCLE_TEXT)).toBeOnTheScreen();
 });
@@ -121,6 +122,6 @@ test('check 12: contact sync sends nothing from the address book but hashes', as
   const expectedHashes = people.map(({ phoneNumber }) =>
     createHash('sha256').update(account.pepper).update(phoneNumber).digest('hex'),
   );
-  expect(JSON.parse(matchRequest.body ?? '')).toEqual({ phoneHashes: expectedHashes });
+  expect(JSON.parse(matchRequest.body)).toEqual({ phoneHashes: expectedHashes });
   expect(JSON.stringify(phone.network.requests)).not.toMatch(/Okafor|Alison|202\D*555\D*01/);
 });

@@ -6,17 +6,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { addMutualLinks } from '../../dev/server/api-user';
 import { setUpAppHarness } from '../support/app/app-harness';
+import { createHelenPhone, openHome, openOnboarding } from '../support/app/phone-fixtures';
 import { launchApp } from '../support/app/rendering';
-import { listTexts, pasteText, pressButton, requestCode } from '../support/app/screen-actions';
-import { startSession } from '../support/app/test-users';
+import { pasteText, pressButton, pressButtons, requestCode } from '../support/app/screen-actions';
+import { findButton, listTexts } from '../support/app/screen-queries';
 import {
-  createHelenPhone,
-  findButton,
+  NOTIFICATION_PERMISSION_TEXT,
   OFFLINE_ERROR_TEXT,
   OFFLINE_STRIP_TEXT,
-  openHome,
-  pressButtons,
-} from './fixtures';
+} from '../support/app/screen-texts';
+import { startSession } from '../support/app/test-users';
 
 // Reanimated reads the system setting once, on import.
 jest.mock('react-native-reanimated', () => ({
@@ -26,10 +25,10 @@ jest.mock('react-native-reanimated', () => ({
 }));
 
 const harness = setUpAppHarness();
-const announceText = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+const announcementSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
 
 beforeEach(() => {
-  announceText.mockClear();
+  announcementSpy.mockClear();
   jest.mocked(useReducedMotion).mockReturnValue(false);
 });
 
@@ -57,7 +56,7 @@ function countAnimatedViews() {
 }
 
 function waitForAnnouncement(text: string) {
-  return waitFor(() => expect(announceText).toHaveBeenCalledWith(expect.stringContaining(text)));
+  return waitFor(() => expect(announcementSpy).toHaveBeenCalledWith(expect.stringContaining(text)));
 }
 
 // The stack keeps earlier screens mounted, so each row also checks the screens on its path.
@@ -82,14 +81,11 @@ describe('every control has a role with a label', () => {
   });
 
   test('on the permission screens', async () => {
-    const { account } = await harness.createUser('Helen Brooks');
-    await launchApp(
-      await harness.createPhone({ account: { ...account, hasCompletedOnboarding: false } }),
-    );
+    await openOnboarding(harness);
 
     await pressButton('Continue');
 
-    await screen.findByText('It never wakes you');
+    await screen.findByText(NOTIFICATION_PERMISSION_TEXT);
     expectLabelledControls();
   });
 
@@ -147,37 +143,54 @@ describe('the screen reader', () => {
     await waitForAnnouncement(expectedText);
   });
 
-  test.each([
-    [10, /^29:[0-4]/, 'You’re up. 30 of 30 minutes left'],
-    [70, /^28:/, 'You’re up. 29 of 30 minutes left'],
-  ])('reads the countdown in whole minutes after %i s', async (elapsedSeconds, digits, label) => {
+  async function advanceCountdown(elapsedSeconds: number, expectedDigits: RegExp) {
     const { helen } = await openHome(harness);
     await startSession(helen);
     await screen.findByRole('timer', { name: 'You’re up. 30 of 30 minutes left' });
-
     await harness.advanceTime(elapsedSeconds * MS_PER_SECOND);
+    await screen.findByText(expectedDigits);
+  }
 
-    await screen.findByText(digits);
-    expect(screen.getByRole('timer')).toHaveAccessibleName(label);
-    expect(announceText.mock.calls).toEqual([['You’re up']]);
+  test.each([
+    [10, /^29:[0-4]/, 'You’re up. 30 of 30 minutes left'],
+    [70, /^28:/, 'You’re up. 29 of 30 minutes left'],
+  ])('reads the countdown in whole minutes after %i s', async (seconds, digits, expectedLabel) => {
+    await advanceCountdown(seconds, digits);
+
+    expect(screen.getByRole('timer')).toHaveAccessibleName(expectedLabel);
+  });
+
+  test('announces only the start of the countdown', async () => {
+    await advanceCountdown(70, /^28:/);
+
+    expect(announcementSpy.mock.calls).toEqual([['You’re up']]);
   });
 });
 
-test.each([
-  ['nothing under Reduce Motion', true],
-  ['by default', false],
-])('Home animates %s', async (_description, isMotionReduced) => {
-  jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
-  const { helen, maya } = await openHome(harness);
+describe('Home with two active sessions', () => {
+  async function openHomeWithSessions() {
+    const { helen, maya } = await openHome(harness);
+    await startSession(helen);
+    await startSession(maya);
+    await findButton('Call Maya Okafor');
+  }
 
-  await startSession(helen);
-  await startSession(maya);
+  test('has animated views by default', async () => {
+    await openHomeWithSessions();
 
-  await findButton('Call Maya Okafor');
-  expect(countAnimatedViews() === 0).toBe(isMotionReduced);
+    expect(countAnimatedViews()).toBeGreaterThan(0);
+  });
+
+  test('has no animated view under Reduce Motion', async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+
+    await openHomeWithSessions();
+
+    expect(countAnimatedViews()).toBe(0);
+  });
 });
 
-describe('a friend who comes up during a touch', () => {
+describe('the row of a friend whose session starts during a touch', () => {
   async function startSessionDuringTouch() {
     const { helen, maya, phone } = await openHome(harness);
     const ruth = await harness.createUser('Ruth Adler');
@@ -195,7 +208,7 @@ describe('a friend who comes up during a touch', () => {
     await screen.findByText('You’re up');
   }
 
-  test('does not move under the finger', async () => {
+  test('keeps its position while the touch lasts', async () => {
     await startSessionDuringTouch();
 
     expect(listTexts(/Maya|Ruth/)).toEqual(['Maya Okafor', 'Ruth Adler']);

@@ -5,17 +5,11 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { setUpAppHarness } from '../support/app/app-harness';
+import { createHelenPhone, openHome } from '../support/app/phone-fixtures';
+import { listRequests } from '../support/app/phone-requests';
 import { launchApp } from '../support/app/rendering';
-import { completeSignIn, pressButton } from '../support/app/screen-actions';
-import {
-  createHelenPhone,
-  listRequests,
-  OFFLINE_ERROR_TEXT,
-  openHome,
-  pressButtons,
-  signInOnAnotherPhone,
-  WELCOME_TEXT,
-} from './fixtures';
+import { completeSignIn, pressButton, pressButtons } from '../support/app/screen-actions';
+import { OFFLINE_ERROR_TEXT, WELCOME_TEXT } from '../support/app/screen-texts';
 
 const DELETED_TEXT = 'Your account is deleted';
 const REVOKED_TEXT = 'You’ve been signed out';
@@ -25,7 +19,7 @@ const NON_DELETION_ROUTES = /^(GET|PUT|POST|PATCH) /;
 const harness = setUpAppHarness();
 
 /** Returns the keys in secure storage and the tables in the local database. */
-async function listStoredNames(phone) {
+async function listStorageKeys(phone) {
   const database = await phone.databaseProvider.openDatabase();
   const tables = await database.queryRows('SELECT name FROM sqlite_schema');
   return [...phone.secureStorage.items.keys(), ...tables.map(({ name }) => name)];
@@ -40,7 +34,7 @@ test.each([
   await pressButtons('Settings', rowLabel, confirmLabel);
 
   await screen.findByText(WELCOME_TEXT);
-  expect(await listStoredNames(phone)).toEqual([]);
+  expect(await listStorageKeys(phone)).toEqual([]);
 });
 
 test('a sign-out that could not be sent wipes nothing', async () => {
@@ -50,7 +44,7 @@ test('a sign-out that could not be sent wipes nothing', async () => {
   await pressButtons('Settings', 'Sign out', 'Sign out');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(OFFLINE_ERROR_TEXT);
-  expect(await listStoredNames(phone)).toEqual(
+  expect(await listStorageKeys(phone)).toEqual(
     expect.arrayContaining(['account', 'contact_cache']),
   );
 });
@@ -90,7 +84,7 @@ describe('a sync whose read of the address book ends late', () => {
     await completeRead();
 
     expect(listRequests(phone, 'POST /contacts/match')).toEqual([]);
-    expect(await listStoredNames(phone)).toEqual([]);
+    expect(await listStorageKeys(phone)).toEqual([]);
   });
 });
 
@@ -103,13 +97,23 @@ test('the circle is restored on the next sign-in', async () => {
   expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
 
-test('a sign-in on another phone wipes this one, with an explanation', async () => {
-  const { helen, phone } = await openHome(harness);
+describe('a sign-in on another phone', () => {
+  test('is explained on this one', async () => {
+    const { helen } = await openHome(harness);
 
-  await signInOnAnotherPhone(harness, helen);
+    await harness.signInPerson(helen);
 
-  expect(await screen.findByText(REVOKED_TEXT)).toBeOnTheScreen();
-  expect(await listStoredNames(phone)).toEqual([]);
+    expect(await screen.findByText(REVOKED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('wipes this one', async () => {
+    const { helen, phone } = await openHome(harness);
+
+    await harness.signInPerson(helen);
+
+    await screen.findByText(WELCOME_TEXT);
+    expect(await listStorageKeys(phone)).toEqual([]);
+  });
 });
 
 test('a retry completes a deletion whose response was lost', async () => {
@@ -127,14 +131,14 @@ test('a retry completes a deletion whose response was lost', async () => {
 });
 
 test('does not report a deletion that the server refused', async () => {
-  const announceText = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const announcementSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
   const { helen, phone } = await createHelenPhone(harness);
   phone.network.holdRequests(NON_DELETION_ROUTES);
-  await signInOnAnotherPhone(harness, helen);
+  await harness.signInPerson(helen);
   await launchApp(phone);
 
   await pressButtons('Settings', 'Delete account', 'Delete everything');
 
   expect(await screen.findByText(REVOKED_TEXT)).toBeOnTheScreen();
-  expect(announceText).not.toHaveBeenCalledWith(expect.stringContaining(DELETED_TEXT));
+  expect(announcementSpy).not.toHaveBeenCalledWith(expect.stringContaining(DELETED_TEXT));
 });

@@ -3,19 +3,12 @@ import { describe, expect, test } from '@jest/globals';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { setUpAppHarness } from '../support/app/app-harness';
+import { openHome } from '../support/app/phone-fixtures';
 import { launchApp } from '../support/app/rendering';
-import { listTexts, pasteText, pressButton } from '../support/app/screen-actions';
-import { startSession } from '../support/app/test-users';
-import {
-  EMPTY_CIRCLE_TEXT,
-  findButton,
-  listMemberIds,
-  navigateBack,
-  OFFLINE_ERROR_TEXT,
-  openHome,
-  pressButtons,
-  signInOnAnotherPhone,
-} from './fixtures';
+import { navigateBack, pasteText, pressButton, pressButtons } from '../support/app/screen-actions';
+import { findButton, listTexts } from '../support/app/screen-queries';
+import { EMPTY_CIRCLE_TEXT, OFFLINE_ERROR_TEXT } from '../support/app/screen-texts';
+import { listMemberIds, startSession } from '../support/app/test-users';
 
 const harness = setUpAppHarness();
 
@@ -160,13 +153,13 @@ describe('Add people', () => {
   test('finds a contact who joins while the screen is open', async () => {
     const { alison } = await inviteAlison();
 
-    await signInOnAnotherPhone(harness, alison);
+    await harness.signInPerson(alison);
     await harness.advanceTime(MS_PER_MINUTE);
 
     expect(await findButton('Add Alison Grant')).toBeOnTheScreen();
   });
 
-  test('finds a name whatever its accents or case', async () => {
+  test('finds a name regardless of accents or case', async () => {
     const { maya, phone } = await openHome(harness);
     phone.contactsProvider.setContacts([maya.contact, harness.createPerson('Zoë Marín').contact]);
     await pressButton('Add people');
@@ -189,14 +182,14 @@ describe('forming a circle', () => {
 
   test('Home offers to add an invited contact who has joined', async () => {
     const { helen, alison, phone } = await inviteAlison();
-    const { userId } = await signInOnAnotherPhone(harness, alison);
+    const { account } = await harness.signInPerson(alison);
 
     await launchApp(phone);
     await screen.findByText('Alison Grant has joined');
     await pressButton('Add Alison Grant');
 
     expect(await screen.findByText('Waiting for them to add you')).toBeOnTheScreen();
-    expect(await listMemberIds(helen)).toEqual([userId]);
+    expect(await listMemberIds(helen)).toEqual([account.userId]);
   });
 
   test('Remind shares a request to add the user back', async () => {

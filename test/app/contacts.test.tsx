@@ -2,22 +2,16 @@ import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpAppHarness } from '../support/app/app-harness';
-import { launchApp } from '../support/app/rendering';
-import { listTexts, pressButton } from '../support/app/screen-actions';
-import { startSession } from '../support/app/test-users';
+import { createHelenPhone, launchSyncedApp, openHome } from '../support/app/phone-fixtures';
+import { launchApp, resumeApp } from '../support/app/rendering';
+import { navigateBack, pressButton, pressButtons } from '../support/app/screen-actions';
+import { findButton, listTexts } from '../support/app/screen-queries';
 import {
-  createHelenPhone,
   EMPTY_CIRCLE_TEXT,
-  findButton,
-  listMemberIds,
-  navigateBack,
   OFFLINE_ERROR_TEXT,
-  openHome,
-  pressButtons,
-  resumeApp,
-  signInOnAnotherPhone,
   UNKNOWN_CONTACT_TEXT,
-} from './fixtures';
+} from '../support/app/screen-texts';
+import { listMemberIds, startSession } from '../support/app/test-users';
 
 const harness = setUpAppHarness();
 
@@ -32,9 +26,8 @@ test('Resync finds a contact who joined after the last sync', async () => {
   const { maya, phone } = await createHelenPhone(harness);
   const alison = harness.createPerson('Alison Grant');
   phone.contactsProvider.setContacts([maya.contact, alison.contact]);
-  await launchApp(phone);
-  await screen.findByText('Maya Okafor');
-  await signInOnAnotherPhone(harness, alison);
+  await launchSyncedApp(phone);
+  await harness.signInPerson(alison);
 
   await resyncContacts();
 

@@ -2,20 +2,17 @@ import { describe, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpAppHarness } from '../support/app/app-harness';
-import { createFriendPhones } from '../support/app/friend-phones';
+import { createFriendPhones, createHelenPhone, openHome } from '../support/app/phone-fixtures';
+import { listRequests, waitForResponse } from '../support/app/phone-requests';
 import { closeApp, launchApp } from '../support/app/rendering';
-import { pressButton, startFirstSession, waitForResponse } from '../support/app/screen-actions';
-import { startSession } from '../support/app/test-users';
+import { pressButton, startFirstSession } from '../support/app/screen-actions';
+import { findButton } from '../support/app/screen-queries';
 import {
-  createHelenPhone,
   EMPTY_CIRCLE_TEXT,
-  findButton,
-  getOwnSession,
-  listRequests,
   OFFLINE_STRIP_TEXT,
-  openHome,
   UNKNOWN_CONTACT_TEXT,
-} from './fixtures';
+} from '../support/app/screen-texts';
+import { getOwnSession, startSession } from '../support/app/test-users';
 
 const END_ROUTE = /^POST \/sessions\/.+\/end$/;
 const PORTAL_HTML = '<!doctype html><title>Hotel Wi-Fi</title>';
@@ -129,7 +126,7 @@ test('rebuilds a local database that cannot be read', async () => {
   expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
 
-test('does not call a friend unknown before her number has been matched', async () => {
+test('does not label a friend as unknown before her number has been matched', async () => {
   const { phone } = await createHelenPhone(harness);
   phone.network.holdRequests('POST /contacts/match');
 
@@ -139,7 +136,7 @@ test('does not call a friend unknown before her number has been matched', async 
   expect(screen.queryByText(UNKNOWN_CONTACT_TEXT)).toBeNull();
 });
 
-test('does not call a circle empty before it has been read', async () => {
+test('does not report a circle as empty before it has been read', async () => {
   const { phone } = await createHelenPhone(harness);
   phone.network.holdRequests('GET /circle');
   await launchApp(phone);

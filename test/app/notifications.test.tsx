@@ -2,17 +2,13 @@ import { describe, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpAppHarness } from '../support/app/app-harness';
-import { closeApp, launchApp } from '../support/app/rendering';
-import { listTexts, pressButton, waitForResponse } from '../support/app/screen-actions';
+import { createHelenPhone, openHome } from '../support/app/phone-fixtures';
+import { waitForResponse } from '../support/app/phone-requests';
+import { closeApp, launchApp, resumeApp } from '../support/app/rendering';
+import { pressButton, pressButtons } from '../support/app/screen-actions';
+import { findButton, listTexts } from '../support/app/screen-queries';
+import { OFFLINE_STRIP_TEXT } from '../support/app/screen-texts';
 import { startSession } from '../support/app/test-users';
-import {
-  createHelenPhone,
-  findButton,
-  OFFLINE_STRIP_TEXT,
-  openHome,
-  pressButtons,
-  resumeApp,
-} from './fixtures';
 
 const OFFER_TEXT = 'Use Do Not Disturb?';
 const STALE_TEXT = 'They’re no longer up';
@@ -77,6 +73,14 @@ test('opening the app clears the delivered notifications', async () => {
   await waitFor(() => expect(phone.pushChannel.deliveredSessionIds.size).toBe(0));
 });
 
+test('the banner for denied notifications opens the system settings', async () => {
+  const { phone } = await openHome(harness, { notificationPermission: 'denied' });
+
+  await pressButton(/^Notifications are off/);
+
+  expect(phone.systemUi.openedUrls).toEqual(['app-settings:']);
+});
+
 describe('a push', () => {
   test('reaches a rotated token', async () => {
     const { maya, phone } = await openHome(harness);
@@ -89,16 +93,14 @@ describe('a push', () => {
     expect(await harness.collectPushes(phone)).toHaveLength(1);
   });
 
-  test('reaches a phone that allowed notifications from the banner on Home', async () => {
+  test('reaches a phone that allowed notifications in the system settings', async () => {
     const { maya, phone } = await openHome(harness, { notificationPermission: 'denied' });
 
-    await pressButton(/^Notifications are off/);
     phone.pushChannel.setPermission('granted');
     resumeApp(phone);
     await waitForResponse(phone, 'PUT /me/device-token');
     await startSession(maya);
 
-    expect(phone.systemUi.openedUrls).toEqual(['app-settings:']);
     expect(await harness.collectPushes(phone)).toHaveLength(1);
   });
 });

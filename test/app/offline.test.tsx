@@ -3,18 +3,13 @@ import { describe, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpAppHarness } from '../support/app/app-harness';
+import { createHelenPhone, launchSyncedApp, openHome } from '../support/app/phone-fixtures';
+import { listRequests } from '../support/app/phone-requests';
 import { closeApp, launchApp } from '../support/app/rendering';
-import { listTexts, pressButton, startFirstSession } from '../support/app/screen-actions';
-import { startSession } from '../support/app/test-users';
-import {
-  advanceToUtcTime,
-  createHelenPhone,
-  findButton,
-  getOwnSession,
-  listRequests,
-  OFFLINE_STRIP_TEXT,
-  openHome,
-} from './fixtures';
+import { pressButton, startFirstSession } from '../support/app/screen-actions';
+import { findButton, listTexts } from '../support/app/screen-queries';
+import { OFFLINE_STRIP_TEXT } from '../support/app/screen-texts';
+import { getOwnSession, startSession } from '../support/app/test-users';
 
 const harness = setUpAppHarness();
 
@@ -29,7 +24,7 @@ async function queueStart(phone) {
 /** Returns an offline phone whose cache holds Maya's session of 03:10 to 03:40. */
 async function cacheFriendSession() {
   const { maya, phone } = await openHome(harness);
-  await advanceToUtcTime(harness, '03:10');
+  await harness.advanceToUtcTime('03:10');
   await startSession(maya);
   await findButton('Call Maya Okafor');
   await closeApp();
@@ -43,7 +38,7 @@ describe('a cached session that ends at 03:40', () => {
     ['03:41', ['Maya Okafor']],
   ])('is shown at %s as %j', async (utcTime, expectedTexts) => {
     const { phone } = await cacheFriendSession();
-    await advanceToUtcTime(harness, utcTime);
+    await harness.advanceToUtcTime(utcTime);
 
     await launchApp(phone);
 
@@ -76,9 +71,9 @@ test('reconnecting replaces the offline strip with the current circle', async ()
 describe('a queued start', () => {
   test('keeps its end time across a restart', async () => {
     const { helen, phone } = await openHome(harness);
-    await advanceToUtcTime(harness, '03:10:15');
+    await harness.advanceToUtcTime('03:10:15');
     await queueStart(phone);
-    await advanceToUtcTime(harness, '03:38');
+    await harness.advanceToUtcTime('03:38');
 
     phone.network.setOnline(true);
     await launchApp(phone);
@@ -133,8 +128,7 @@ describe.each([-3, 3])('on a phone whose clock is off by %i hours', (offsetHours
   async function launchWithClockOffset() {
     const fixture = await createHelenPhone(harness);
     fixture.phone.clock.setOffsetMs(offsetHours * MS_PER_HOUR);
-    await launchApp(fixture.phone);
-    await screen.findByText('Maya Okafor');
+    await launchSyncedApp(fixture.phone);
     return fixture;
   }
 
@@ -152,9 +146,9 @@ describe.each([-3, 3])('on a phone whose clock is off by %i hours', (offsetHours
 
   test('a queued start begins at the time of the tap', async () => {
     const { helen, phone } = await launchWithClockOffset();
-    await advanceToUtcTime(harness, '03:10:15');
+    await harness.advanceToUtcTime('03:10:15');
     await queueStart(phone);
-    await advanceToUtcTime(harness, '03:20');
+    await harness.advanceToUtcTime('03:20');
 
     phone.network.setOnline(true);
     await launchApp(phone);

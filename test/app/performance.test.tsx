@@ -2,10 +2,11 @@ import { expect, jest, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpAppHarness } from '../support/app/app-harness';
+import { openHome } from '../support/app/phone-fixtures';
+import { waitForResponse } from '../support/app/phone-requests';
 import { closeApp, launchApp } from '../support/app/rendering';
-import { listTexts, waitForResponse } from '../support/app/screen-actions';
+import { findButton, listTexts } from '../support/app/screen-queries';
 import { startSession } from '../support/app/test-users';
-import { findButton, openHome } from './fixtures';
 
 /** `useHomeItems` runs on each render of `HomeScreen`, which the navigator refuses as a spy. */
 const MODULE_PATHS_BY_EXPORT_NAME = {
@@ -36,14 +37,14 @@ async function waitForCountdownTick() {
   await waitFor(() => expect(listTexts(/^\d+:\d\d$/)).not.toEqual(previousTexts));
 }
 
-function listAnsweredRoutes(phone) {
+function listCompletedRoutes(phone) {
   return phone.network.requests
     .filter(({ responseStatus }) => responseStatus !== undefined)
     .map(({ route }) => route);
 }
 
 function countCircleResponses(phone) {
-  return listAnsweredRoutes(phone).filter((route) => route === 'GET /circle').length;
+  return listCompletedRoutes(phone).filter((route) => route === 'GET /circle').length;
 }
 
 /** Returns a phone that has cached Home, with its app closed and its request log empty. */
@@ -61,7 +62,7 @@ test('the cached Home shows before any response', async () => {
   await launchApp(phone);
 
   expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
-  expect(listAnsweredRoutes(phone)).toEqual([]);
+  expect(listCompletedRoutes(phone)).toEqual([]);
 });
 
 test('the fresh circle takes one round trip', async () => {
@@ -72,19 +73,19 @@ test('the fresh circle takes one round trip', async () => {
   await launchApp(phone);
 
   await findButton('Call Maya Okafor');
-  expect(listAnsweredRoutes(phone)).toEqual(['GET /circle']);
+  expect(listCompletedRoutes(phone)).toEqual(['GET /circle']);
 });
 
 test('the fresh circle does not wait for the address book', async () => {
   const { maya, phone } = await createCachedPhone();
-  const readContacts = jest.spyOn(phone.contactsProvider, 'readContacts');
-  readContacts.mockReturnValue(new Promise(() => undefined));
+  const readContactsSpy = jest.spyOn(phone.contactsProvider, 'readContacts');
+  readContactsSpy.mockReturnValue(new Promise(() => undefined));
   await startSession(maya);
 
   await launchApp(phone);
 
   expect(await findButton('Call Maya Okafor')).toBeOnTheScreen();
-  expect(readContacts).toHaveBeenCalledTimes(1);
+  expect(readContactsSpy).toHaveBeenCalledTimes(1);
 });
 
 test('a countdown tick renders only the countdown', async () => {
@@ -113,7 +114,7 @@ test('a change of the circle renders the list', async () => {
   );
 });
 
-test('each change in the foreground costs one response', async () => {
+test('each change in the foreground takes one response', async () => {
   const { maya, phone } = await openHome(harness);
   const initialCount = countCircleResponses(phone);
 
@@ -125,7 +126,7 @@ test('each change in the foreground costs one response', async () => {
   expect(countCircleResponses(phone)).toBe(initialCount + 2);
 });
 
-test('changes in the background cost one response, on return', async () => {
+test('changes in the background take one response, on return', async () => {
   const { helen, maya, phone } = await openHome(harness);
   const initialCount = countCircleResponses(phone);
 

@@ -1,22 +1,21 @@
 import { LIMITS, MS_PER_MINUTE } from '@awake-now/protocol';
 import { describe, expect, test } from '@jest/globals';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setUpAppHarness } from '../support/app/app-harness';
-import { closeApp, launchApp } from '../support/app/rendering';
-import { listTexts, pasteText, pressButton, waitForResponse } from '../support/app/screen-actions';
-import { startSession } from '../support/app/test-users';
+import { createHelenPhone, openHome } from '../support/app/phone-fixtures';
+import { waitForResponse } from '../support/app/phone-requests';
+import { closeApp, launchApp, resumeApp } from '../support/app/rendering';
 import {
-  advanceToUtcTime,
-  createHelenPhone,
-  findButton,
-  getOwnSession,
+  enterReportNote,
   navigateBack,
-  OFFLINE_ERROR_TEXT,
-  openHome,
+  pressButton,
   pressButtons,
-  resumeApp,
-} from './fixtures';
+  toggleQuietHours,
+} from '../support/app/screen-actions';
+import { findButton, listTexts } from '../support/app/screen-queries';
+import { OFFLINE_ERROR_TEXT } from '../support/app/screen-texts';
+import { getOwnSession, startSession } from '../support/app/test-users';
 
 const QUIET_HOURS = { isEnabled: true, startTime: '01:00', endTime: '05:00' };
 
@@ -31,13 +30,13 @@ async function launchWithQuietHours(quietHours, phoneOptions = {}) {
   return fixture;
 }
 
-async function toggleQuietHours() {
-  await userEvent.press(await screen.findByRole('switch', { name: 'Quiet hours' }));
-}
-
-async function writeReportNote(note: string) {
-  await pressButtons('Settings', 'Report a problem');
-  await pasteText('Your note', note);
+/** Opens Settings on an offline phone that has cached the server's settings. */
+async function openSettingsOffline() {
+  const fixture = await openHome(harness);
+  await waitForResponse(fixture.phone, 'PATCH /me/settings');
+  fixture.phone.network.setOnline(false);
+  await pressButton('Settings');
+  return fixture;
 }
 
 describe('the default duration', () => {
@@ -107,10 +106,19 @@ describe('quiet hours', () => {
     expect((await helen.api.getSettings()).quietHours.isEnabled).toBe(false);
   });
 
-  test('report a failed save', async () => {
-    const { phone } = await openHome(harness);
-    phone.network.setOnline(false);
+  test('cannot be changed before they have been read from the server', async () => {
+    const { phone } = await createHelenPhone(harness);
+    phone.network.holdRequests('GET /me/settings');
+    await launchApp(phone);
+
     await pressButton('Settings');
+
+    await screen.findByText('Quiet hours');
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+
+  test('report a failed save', async () => {
+    await openSettingsOffline();
 
     await toggleQuietHours();
 
@@ -118,9 +126,7 @@ describe('quiet hours', () => {
   });
 
   test('that failed to save are sent at the next launch', async () => {
-    const { helen, phone } = await openHome(harness);
-    phone.network.setOnline(false);
-    await pressButton('Settings');
+    const { helen, phone } = await openSettingsOffline();
     await toggleQuietHours();
     await closeApp();
 
@@ -134,7 +140,7 @@ describe('quiet hours', () => {
   // In every season, 02:30 UTC is inside QUIET_HOURS in London and outside them in New York.
   test('follow a user who moves from New York to London', async () => {
     const { maya, phone } = await launchWithQuietHours(QUIET_HOURS);
-    await advanceToUtcTime(harness, '02:30');
+    await harness.advanceToUtcTime('02:30');
 
     phone.deviceInfo.setTimeZone('Europe/London');
     resumeApp(phone);
@@ -146,7 +152,7 @@ describe('quiet hours', () => {
 
   test('keep New York time for a user who stays there', async () => {
     const { maya, phone } = await launchWithQuietHours(QUIET_HOURS);
-    await advanceToUtcTime(harness, '02:30');
+    await harness.advanceToUtcTime('02:30');
 
     await startSession(maya);
 
@@ -158,7 +164,7 @@ describe('a problem report', () => {
   test('keeps its note after a failure, also across a restart', async () => {
     const { phone } = await openHome(harness);
     phone.network.setOnline(false);
-    await writeReportNote('The countdown stopped.');
+    await enterReportNote('The countdown stopped.');
     await pressButtons('Preview report', 'Send report');
     await screen.findByText(OFFLINE_ERROR_TEXT);
 
@@ -171,7 +177,7 @@ describe('a problem report', () => {
   test('sends the masked note that its preview shows', async () => {
     const { phone } = await openHome(harness);
     const expectedNote = 'I can’t call (•••) •••-••••.';
-    await writeReportNote('I can’t call (646) 555-0199.');
+    await enterReportNote('I can’t call (646) 555-0199.');
     await pressButton('Preview report');
     await screen.findByText(expectedNote);
 
@@ -181,16 +187,36 @@ describe('a problem report', () => {
     expect(JSON.parse(body).note).toBe(expectedNote);
   });
 
-  test.each([
-    [LIMITS.maxNoteLength, false],
-    [LIMITS.maxNoteLength + 1, true],
-  ])('of %i characters has its preview disabled: %s', async (noteLength, isDisabled) => {
+  test('sends only the app details when it has no note', async () => {
+    const { phone } = await openHome(harness);
+    const { appVersion, osVersion, deviceModel } = phone.deviceInfo;
+
+    await pressButtons('Settings', 'Report a problem', 'Preview report', 'Send report');
+
+    const { body } = await waitForResponse(phone, 'POST /problem-reports');
+    expect(JSON.parse(body)).toEqual({
+      id: expect.any(String),
+      appVersion,
+      osVersion,
+      deviceModel,
+      errorCodes: [],
+      note: '',
+    });
+  });
+
+  test('can be previewed with a note of the maximum length', async () => {
     await openHome(harness);
 
-    await writeReportNote('z'.repeat(noteLength));
+    await enterReportNote('z'.repeat(LIMITS.maxNoteLength));
 
-    expect(
-      await screen.findByRole('button', { name: 'Preview report', disabled: isDisabled }),
-    ).toBeOnTheScreen();
+    expect(await findButton('Preview report')).toBeEnabled();
+  });
+
+  test('cannot be previewed with a longer note', async () => {
+    await openHome(harness);
+
+    await enterReportNote('z'.repeat(LIMITS.maxNoteLength + 1));
+
+    expect(await findButton('Preview report')).toBeDisabled();
   });
 });

@@ -3,11 +3,17 @@ import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
 import { setUpAppHarness } from '../support/app/app-harness';
+import { openOnboarding } from '../support/app/phone-fixtures';
+import { listRequests } from '../support/app/phone-requests';
 import { launchApp } from '../support/app/rendering';
-import { pasteText, pressButton, startFirstSession } from '../support/app/screen-actions';
-import { listRequests, OFFLINE_ERROR_TEXT, pressButtons } from './fixtures';
-
-const CONTACTS_PERMISSION_TEXT = 'Find your people';
+import {
+  pasteText,
+  pressButton,
+  pressButtons,
+  startFirstSession,
+  submitPhoneNumber,
+} from '../support/app/screen-actions';
+import { CONTACTS_PERMISSION_TEXT, OFFLINE_ERROR_TEXT } from '../support/app/screen-texts';
 
 const harness = setUpAppHarness();
 
@@ -23,11 +29,6 @@ async function openPhoneScreen() {
   return { phone, phoneNumber };
 }
 
-async function submitPhoneNumber(input: string) {
-  await pasteText('Mobile number', input);
-  await pressButton('Send code');
-}
-
 async function openCodeScreen() {
   const { phone, phoneNumber } = await openPhoneScreen();
   await submitPhoneNumber(phoneNumber);
@@ -35,23 +36,17 @@ async function openCodeScreen() {
   return { phone, phoneNumber, code: await harness.getLatestCode(phoneNumber) };
 }
 
-async function enterThreeIncorrectCodes(code: string) {
-  const messages = [/2 tries left/, /1 try left/, /ask for a new one in \d+ s/];
-  for (const [index, message] of messages.entries()) {
-    await pasteText('6-digit code', `${(Number(code[0]) + index + 1) % 10}${code.slice(1)}`);
-    await screen.findByText(message);
-  }
+/** Each `offset` from 1 to 9 gives a different code. */
+function buildIncorrectCode(code: string, offset: number) {
+  return `${(Number(code[0]) + offset) % 10}${code.slice(1)}`;
 }
 
-async function openContactsPermissionScreen() {
-  const { account } = await harness.createUser('Helen Brooks');
-  const phone = await harness.createPhone({
-    account: { ...account, hasCompletedOnboarding: false },
-    contactsPermission: 'undetermined',
-    notificationPermission: 'undetermined',
-  });
-  await launchApp(phone);
-  return phone;
+async function enterThreeIncorrectCodes(code: string) {
+  const expectedMessages = [/2 tries left/, /1 try left/, /ask for a new one in \d+ s/];
+  for (const [index, expectedMessage] of expectedMessages.entries()) {
+    await pasteText('6-digit code', buildIncorrectCode(code, index + 1));
+    await screen.findByText(expectedMessage);
+  }
 }
 
 describe('the phone number', () => {
@@ -96,6 +91,15 @@ describe('the code', () => {
     await pasteText('6-digit code', formatCode(code));
 
     expect(await screen.findByText(CONTACTS_PERMISSION_TEXT)).toBeOnTheScreen();
+  });
+
+  test('is cleared from its field after an incorrect attempt', async () => {
+    const { code } = await openCodeScreen();
+
+    await pasteText('6-digit code', buildIncorrectCode(code, 1));
+
+    await screen.findByText(/2 tries left/);
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   });
 
   test('is locked after three incorrect attempts', async () => {
@@ -161,7 +165,7 @@ describe('the code', () => {
 
 describe('a denied permission', () => {
   test('for contacts offers the system settings', async () => {
-    const phone = await openContactsPermissionScreen();
+    const phone = await openOnboarding(harness);
     phone.contactsProvider.setPromptAnswer('denied');
 
     await pressButtons('Continue', 'Open settings');
@@ -170,8 +174,8 @@ describe('a denied permission', () => {
     expect(phone.systemUi.openedUrls).toEqual(['app-settings:']);
   });
 
-  test('does not keep the user from starting a session', async () => {
-    const phone = await openContactsPermissionScreen();
+  test('does not prevent a session start', async () => {
+    const phone = await openOnboarding(harness);
     phone.contactsProvider.setPromptAnswer('denied');
     phone.pushChannel.setPromptAnswer('denied');
     await pressButtons('Continue', 'Continue without contacts', 'Continue');

@@ -32,3 +32,9 @@ export async function launchApp(phone: FakePhone) {
 export function closeApp() {
   return cleanup();
 }
+
+/** Moves the running app to the background and back to the foreground. */
+export function resumeApp(phone: FakePhone) {
+  phone.appLifecycle.setInForeground(false);
+  phone.appLifecycle.setInForeground(true);
+}

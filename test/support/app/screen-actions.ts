@@ -1,67 +1,65 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Platform, StyleSheet } from 'react-native';
-import type { TestInstance } from 'test-renderer';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
-import type { FakePhone } from '../../../dev/fakes/fake-phone';
 import type { AppHarness } from './app-harness';
+import { CONTACTS_PERMISSION_TEXT, NOTIFICATION_PERMISSION_TEXT } from './screen-texts';
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await pressButton(name);
+  }
 }
 
 export async function pasteText(fieldLabel: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(fieldLabel), text);
 }
 
-/** Goes from Welcome to the code screen. */
+/** Fires the event with which the native stack reports its back button or gesture. */
+export async function navigateBack() {
+  const topScreen = screen.container.queryAll(({ props }) => 'onDismissed' in props).at(-1);
+  if (!topScreen) {
+    throw new Error('No native stack screen is rendered');
+  }
+  await fireEvent(topScreen, 'dismissed', { nativeEvent: { dismissCount: 1 } });
+}
+
+export async function submitPhoneNumber(input: string) {
+  await pasteText('Mobile number', input);
+  await pressButton('Send code');
+}
+
+/** Navigates from Welcome to the code screen. */
 export async function requestCode(phoneNumber: string) {
   await pressButton('Continue');
-  await pasteText('Mobile number', phoneNumber);
-  await pressButton('Send code');
+  await submitPhoneNumber(phoneNumber);
   await screen.findByText('Enter your code');
 }
 
-/** Goes from Welcome to Home, and grants both permissions. */
+/** Navigates from Welcome to Home, and grants both permissions. */
 export async function completeSignIn(harness: AppHarness, phoneNumber: string) {
   await requestCode(phoneNumber);
   await pasteText('6-digit code', await harness.getLatestCode(phoneNumber));
-  for (const title of ['Find your people', 'It never wakes you']) {
+  for (const title of [CONTACTS_PERMISSION_TEXT, NOTIFICATION_PERMISSION_TEXT]) {
     await screen.findByText(title);
     await pressButton(Platform.OS === 'ios' ? 'Continue' : 'Allow');
   }
 }
 
 /** Taps "I'm up" as a user who has no default duration yet, and chooses 30 minutes. */
-export async function startFirstSession() {
-  await pressButton('I’m up');
-  await pressButton('30 minutes');
+export function startFirstSession() {
+  return pressButtons('I’m up', '30 minutes');
 }
 
-/** Waits until a request to `route` whose body contains `bodyText` has succeeded, and returns it. */
-export function waitForResponse(phone: FakePhone, route: string, bodyText = '') {
-  return waitFor(() => {
-    const successfulRequest = phone.network.requests
-      .filter((request) => request.route === route && (request.body ?? '').includes(bodyText))
-      .find(({ responseStatus }) => responseStatus === 200 || responseStatus === 204);
-    if (!successfulRequest) {
-      throw new Error(`No request to ${route} with bodyText "${bodyText}" has succeeded`);
-    }
-    return successfulRequest;
-  });
+export async function toggleQuietHours() {
+  await userEvent.press(await screen.findByRole('switch', { name: 'Quiet hours' }));
 }
 
-/** Returns the texts on screen that match `pattern`, from top to bottom. */
-export function listTexts(pattern: RegExp) {
-  return screen
-    .queryAllByText(pattern)
-    .toSorted((first, second) => getTopOffset(first) - getTopOffset(second))
-    .map((element) => element.children.join(''));
-}
-
-/** A recycling list positions its cells with `top`, whatever their order in the element tree. */
-function getTopOffset(element: TestInstance | null): number {
-  if (!element) {
-    return 0;
-  }
-  return (StyleSheet.flatten(element.props.style)?.top ?? 0) + getTopOffset(element.parent);
+/** Navigates from Home to the problem report, and enters `note`. */
+export async function enterReportNote(note: string) {
+  await pressButtons('Settings', 'Report a problem');
+  await pasteText('Your note', note);
 }

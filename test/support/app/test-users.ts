@@ -29,3 +29,13 @@ export function buildPerson(name: string, index: number): TestPerson {
 export function startSession(user: TestUser, durationMinutes: DurationMinutes = 30) {
   return user.api.startSession({ id: crypto.randomUUID(), durationMinutes });
 }
+
+export async function getOwnSession(user: TestUser) {
+  const { ownSession } = await user.api.getCircle();
+  return ownSession;
+}
+
+export async function listMemberIds(user: TestUser) {
+  const { members } = await user.api.getCircle();
+  return members.map(({ userId }) => userId);
+}
