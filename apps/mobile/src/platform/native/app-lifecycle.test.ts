@@ -9,7 +9,7 @@ function emitAppStates(states: AppStateStatus[]) {
   states.forEach((state) => addEventListener.mock.lastCall?.[1](state));
 }
 
-test('reports each move between foreground and background once', () => {
+test('reports each transition between foreground and background once', () => {
   const reportedValues: boolean[] = [];
   createAppLifecycle().subscribeToForeground((isInForeground) =>
     reportedValues.push(isInForeground),
@@ -20,7 +20,7 @@ test('reports each move between foreground and background once', () => {
   expect(reportedValues).toEqual([false, true]);
 });
 
-test('reports no move while a system prompt covers the app', () => {
+test('reports no transition while a system prompt covers the app', () => {
   const listener = jest.fn();
   createAppLifecycle().subscribeToForeground(listener);
 

@@ -66,9 +66,9 @@ test('rejects a read when a deletion shifts the pages', async () => {
   const addressBook = buildAddressBook(1000);
   mockAddressBook(addressBook, () => addressBook.shift());
 
-  const contacts = createContactsProvider().readContacts();
+  const pendingRead = createContactsProvider().readContacts();
 
-  await expect(contacts).rejects.toThrow('The address book changed');
+  await expect(pendingRead).rejects.toThrow('The address book changed');
 });
 
 test('rejects a read when a later page fails', async () => {
@@ -76,9 +76,9 @@ test('rejects a read when a later page fails', async () => {
     .mockResolvedValueOnce(buildAddressBook(900) as never)
     .mockRejectedValueOnce(new Error('Missing permission'));
 
-  const contacts = createContactsProvider().readContacts();
+  const pendingRead = createContactsProvider().readContacts();
 
-  await expect(contacts).rejects.toThrow('Missing permission');
+  await expect(pendingRead).rejects.toThrow('Missing permission');
 });
 
 test.each([

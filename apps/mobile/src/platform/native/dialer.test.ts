@@ -4,18 +4,25 @@ import { Linking } from 'react-native';
 import { createDialer } from './dialer';
 
 test('opens the dialer with the number', async () => {
-  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const openUrlSpy = jest.spyOn(Linking, 'openURL').mockResolvedValue();
 
-  const isOpened = await createDialer().dialNumber('+12025550142');
+  await createDialer().dialNumber('+12025550142');
 
-  expect(openUrl).toHaveBeenCalledWith('tel:+12025550142');
-  expect(isOpened).toBe(true);
+  expect(openUrlSpy).toHaveBeenCalledWith('tel:+12025550142');
+});
+
+test('returns true when the dialer opens', async () => {
+  jest.spyOn(Linking, 'openURL').mockResolvedValue();
+
+  const hasOpened = await createDialer().dialNumber('+12025550142');
+
+  expect(hasOpened).toBe(true);
 });
 
 test('returns false when the dialer does not open', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('Unable to open URL'));
 
-  const isOpened = await createDialer().dialNumber('+12025550142');
+  const hasOpened = await createDialer().dialNumber('+12025550142');
 
-  expect(isOpened).toBe(false);
+  expect(hasOpened).toBe(false);
 });

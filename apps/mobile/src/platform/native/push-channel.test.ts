@@ -93,7 +93,7 @@ test('reports a rotated push token', async () => {
   await expect(reportedToken).resolves.toBe('rotated-token');
 });
 
-test('schedules a test notification that is as silent as a push', async () => {
+test('schedules a silent, passive test notification', async () => {
   const pushChannel = createPushChannel();
 
   await pushChannel.scheduleTestNotification(10);
