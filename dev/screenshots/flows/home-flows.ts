@@ -13,7 +13,7 @@ export async function captureFriendsAwake(driver: Driver): Promise<void> {
   await releaseRequests();
   await captureState('home-do-not-disturb-offer', 'let your circle through');
   await tapButton('Dismiss');
-  await captureState('home-friends-up', 'up for 4 min');
+  await captureState('home-friends-up', 'Maya Okafor');
 
   await startSessionEarlier(user, driver.clock, 17.7);
   await captureState('home-up-with-friends', 'End now');

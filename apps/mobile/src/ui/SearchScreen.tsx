@@ -11,6 +11,7 @@ import { IconButton } from './IconButton';
 import { List, type ListProps } from './List';
 import { TextField } from './TextField';
 import { spacing } from './theme';
+import { useLayoutMode } from './use-layout-mode';
 
 type SearchScreenProps<Item> = ListProps<Item> & {
   searchLabel: string;
@@ -25,6 +26,7 @@ export function SearchScreen<Item>({
   onChangeQuery,
   ...listProps
 }: SearchScreenProps<Item>): ReactElement {
+  const { hasLargeText } = useLayoutMode();
   const listRef = useRef<FlashListRef<Item>>(null);
 
   function changeQuery(nextQuery: string): void {
@@ -37,7 +39,7 @@ export function SearchScreen<Item>({
       <View style={styles.searchBar}>
         <TextField
           aria-label={searchLabel}
-          placeholder={searchLabel}
+          placeholder={hasLargeText ? 'Search' : searchLabel}
           role="searchbox"
           value={query}
           onChangeText={changeQuery}

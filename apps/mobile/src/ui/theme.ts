@@ -48,7 +48,7 @@ export const typography = {
   heading: { fontFamily: fontFamilies.serif, fontSize: 26, lineHeight: 32 },
   smallHeading: { fontFamily: fontFamilies.serif, fontSize: 20, lineHeight: 25 },
   countdown: { fontFamily: fontFamilies.light, fontSize: 54, lineHeight: 62 },
-  countdownCompact: { fontFamily: fontFamilies.light, fontSize: 44, lineHeight: 54 },
+  countdownCompact: { fontFamily: fontFamilies.light, fontSize: 42, lineHeight: 52 },
   digit: { fontFamily: fontFamilies.regular, fontSize: 28, lineHeight: 36 },
   name: { fontFamily: fontFamilies.semiBold, fontSize: 20, lineHeight: 26 },
   bodyLarge: { fontFamily: fontFamilies.regular, fontSize: 20, lineHeight: 26 },

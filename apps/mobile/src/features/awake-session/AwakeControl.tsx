@@ -49,7 +49,7 @@ export function AwakeControl(): ReactElement {
         </View>
       </View>
       {session && (
-        <MotionView motion="fade" style={styles.endButton}>
+        <MotionView motion="fade" style={[styles.endButton, { minWidth: diameter - spacing.xl }]}>
           <Button variant="secondary" label="End now" onPress={endSession} />
         </MotionView>
       )}
@@ -78,5 +78,5 @@ function getHint({ session, isConfirmed }: OwnSessionState, isOffline: boolean):
 const styles = StyleSheet.create({
   control: { gap: spacing.lg },
   centered: { alignItems: 'center' },
-  endButton: { alignSelf: 'center', minWidth: 176 },
+  endButton: { alignSelf: 'center' },
 });

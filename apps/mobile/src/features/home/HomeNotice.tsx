@@ -44,7 +44,7 @@ export function HomeNotice({ name }: { name: HomeNoticeName }): ReactElement {
       return (
         <StreetMessage
           title="Waiting to connect"
-          description="Your circle appears once you’re online."
+          description="Your circle will appear here once you’re online."
         />
       );
     case 'nobodyAwake':
@@ -78,7 +78,7 @@ function DoNotDisturbOffer(): ReactElement {
     <Notice
       glyph={PhoneIncoming}
       title="Use Do Not Disturb?"
-      description="See how to let your circle through."
+      description="Let your circle through."
       onPress={() => navigation.navigate('DoNotDisturbGuide')}
       onDismiss={markDoNotDisturbGuideSeen}
     />
