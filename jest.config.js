@@ -55,6 +55,8 @@ export default {
   testSequencer: '<rootDir>/test/support/app/jest-sequencer.js',
   // Each worker's server has its own pool of database connections.
   maxWorkers: 2,
+  // On a busy machine, a worker with a large heap needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
   // With an empty cache, a file's first test also compiles the lazily imported library modules.
   testTimeout: 120_000,
 };
