@@ -15,8 +15,9 @@ import { useNoteDraft } from './note-draft';
 export function ReportNoteScreen(): ReactElement {
   const navigation = useNavigation();
   const { note, setNote } = useNoteDraft();
+  const characterCount = Array.from(note).length;
   // The field has no `maxLength`, which would silently cut pasted or dictated text.
-  const isTooLong = note.length > LIMITS.maxNoteLength;
+  const isTooLong = characterCount > LIMITS.maxNoteLength;
   return (
     <Screen
       footer={
@@ -40,7 +41,7 @@ export function ReportNoteScreen(): ReactElement {
           multiline
         />
         <Text variant="caption" color={isTooLong ? 'danger' : 'textMuted'} style={styles.length}>
-          {note.length} of {LIMITS.maxNoteLength} characters
+          {characterCount} of {LIMITS.maxNoteLength} characters
         </Text>
         {isTooLong && <Message tone="error" text="That’s a little too long. Please shorten it." />}
       </Section>
