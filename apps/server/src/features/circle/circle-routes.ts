@@ -2,7 +2,6 @@ import { circleQuerySchema, circleResponseSchema } from '@awake-now/protocol';
 
 import { NO_CONTENT_RESPONSE, type Api } from '../../http/api';
 import type { ServerContext } from '../../server-context';
-import { authenticateCaller } from '../auth/authentication';
 import { pollCircle } from './poll-circle';
 import { readCircle } from './read-circle';
 
@@ -23,8 +22,8 @@ export function registerCircleRoutes(api: Api, context: ServerContext): void {
       if (knownVersion === undefined) {
         return readCircle(context, headers.authorization);
       }
-      const caller = await authenticateCaller(context, headers.authorization);
-      const circle = await pollCircle(context, caller, {
+      const circle = await pollCircle(context, {
+        authorizationHeader: headers.authorization,
         knownVersion,
         onDisconnect: (listener) => reply.raw.on('close', listener),
       });

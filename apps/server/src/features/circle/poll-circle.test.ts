@@ -37,6 +37,15 @@ test('responds immediately to a stale version', async ({ server }) => {
   expect(circle).toEqual(await api.getCircle());
 });
 
+test("answers another user's version with the caller's own circle", async ({ server }) => {
+  const [user, otherUser] = await createMutualUsers(server);
+  const { circleVersion } = await otherUser.api.getCircle();
+
+  const circle = await user.api.pollCircle(circleVersion, new AbortController().signal);
+
+  expect(circle).toEqual(await user.api.getCircle());
+});
+
 test('responds with 204 when the timeout elapses', async ({ startServer }) => {
   const server = await startServer({ limits: { minPollTimeoutMs: 1, maxPollTimeoutMs: 1 } });
   const user = await createUser(server);

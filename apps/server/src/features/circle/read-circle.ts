@@ -1,11 +1,11 @@
 import type { CircleResponse } from '@awake-now/protocol';
 
-import { computeSha256 } from '../../crypto/digests';
 import { getCurrentTime, type ServerContext } from '../../server-context';
 import { authorizeRequest, hashBearerToken } from '../auth/authentication';
-import { createInvalidAuthTokenError, type Caller } from '../auth/caller';
+import { createInvalidAuthTokenError } from '../auth/caller';
 import { formatSession } from '../awake-sessions/session-row';
 import { readCircleStatement, type CircleRow } from './circle-queries';
+import { computeCircleVersion } from './circle-version';
 
 /** Authenticates the request with the same statement that reads the circle. */
 export async function readCircle(
@@ -13,25 +13,33 @@ export async function readCircle(
   authorizationHeader: string | undefined,
 ): Promise<CircleResponse> {
   const now = getCurrentTime(context);
-  const authTokenHash = hashBearerToken(authorizationHeader);
-  const [row] = await readCircleStatement.execute(context.database, { authTokenHash, now });
+  const row = await findCircleRow(context, authorizationHeader, now);
   return buildCircleResponse(await authorizeRequest(context, row), now);
 }
 
 /** Verifies that the auth token has not been revoked, but does not count as another request. */
-export async function readCallerCircle(
+export async function rereadCircle(
   context: ServerContext,
-  { authTokenHash }: Caller,
+  authorizationHeader: string | undefined,
 ): Promise<CircleResponse> {
   const now = getCurrentTime(context);
-  const [row] = await readCircleStatement.execute(context.database, { authTokenHash, now });
+  const row = await findCircleRow(context, authorizationHeader, now);
   if (!row) {
     throw createInvalidAuthTokenError();
   }
   return buildCircleResponse(row, now);
 }
 
-/** The version is a digest of the visible content alone, so it reveals no other change. */
+async function findCircleRow(
+  { database }: ServerContext,
+  authorizationHeader: string | undefined,
+  now: Date,
+): Promise<CircleRow | undefined> {
+  const authTokenHash = hashBearerToken(authorizationHeader);
+  const [row] = await readCircleStatement.execute(database, { authTokenHash, now });
+  return row;
+}
+
 function buildCircleResponse(row: CircleRow, now: Date): CircleResponse {
   const content = {
     ownSession: row.ownSession && formatSession(row.ownSession),
@@ -41,6 +49,6 @@ function buildCircleResponse(row: CircleRow, now: Date): CircleResponse {
       session: session && formatSession(session),
     })),
   };
-  const circleVersion = computeSha256(JSON.stringify(content)).toString('base64url');
+  const circleVersion = computeCircleVersion(row.userId, content);
   return { circleVersion, serverTime: now.toISOString(), ...content };
 }
