@@ -20,7 +20,6 @@ export async function captureSettings(driver: Driver): Promise<void> {
   await page.getByRole('switch').click();
   await captureState('settings-save-failed', 'Try again');
   await driver.setOnline(true);
-  await tapButton('Try again');
   await tapButton('Default duration');
   await captureState('duration-from-settings', 'How long one tap');
 }

@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   raised: { backgroundColor: colors.surfaceRaised },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  divider: { height: 1, backgroundColor: colors.divider },
+  // It takes no space, so that a recycled row has the same height in every position.
+  divider: { height: 1, marginBottom: -1, backgroundColor: colors.divider },
   raisedDivider: { backgroundColor: colors.surface },
 });

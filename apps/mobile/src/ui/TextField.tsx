@@ -3,6 +3,7 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 
 import { fieldStyles } from './field-styles';
 import { colors, MAX_FONT_SCALE, spacing, typography } from './theme';
+import { useLayoutMode } from './use-layout-mode';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   'aria-label': string;
@@ -17,6 +18,7 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { isNarrow } = useLayoutMode();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -38,7 +40,7 @@ export function TextField({
         selectionColor={Platform.OS === 'android' ? colors.accentBorder : colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[styles.input, isNarrow && styles.narrow, inputProps.multiline && styles.multiline]}
         {...inputProps}
       />
       {trailing}
@@ -59,6 +61,7 @@ const styles = StyleSheet.create({
     fontFamily: typography.bodyLarge.fontFamily,
     fontSize: typography.bodyLarge.fontSize,
   },
+  narrow: { fontSize: typography.body.fontSize },
   multiline: {
     ...typography.body,
     minHeight: 150,

@@ -67,7 +67,7 @@ function EmptyContactList(): ReactElement {
     <EmptyState
       glyph={BookUser}
       title="No contacts yet"
-      description="Save a friend’s number in your phone’s contacts, and they’ll appear here."
+      description="Save a friend’s number in your contacts, and they’ll appear here."
     />
   );
 }

@@ -53,8 +53,8 @@ export function WelcomeScreen(): ReactElement {
           description="For nights broken by perimenopause or menopause."
         />
         <View style={styles.features}>
-          <Row glyph={Moon} title="One tap tells your circle you’re up" />
-          <Row glyph={BellOff} title="Always silent, so it wakes nobody" />
+          <Row glyph={Moon} title="One tap tells your circle you’re&nbsp;up" />
+          <Row glyph={BellOff} title="Always silent, so it wakes&nbsp;nobody" />
           <Row glyph={Phone} title="If a friend is up too, you can call" />
         </View>
       </View>

@@ -72,11 +72,7 @@ function ReportSent(): ReactElement {
   const returnToSettings = (): void => navigation.navigate('Settings', undefined, { pop: true });
   return (
     <Screen footer={<Button label="Done" onPress={returnToSettings} />}>
-      <EmptyState
-        glyph={MailCheck}
-        title="Report sent"
-        description="Thank you. It helps us put things right."
-      />
+      <EmptyState glyph={MailCheck} title="Report sent" description="Thank you for telling us." />
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ function QuietHoursEditor({ savedQuietHours }: { savedQuietHours: QuietHours }):
       <SwitchRow
         glyph={MoonStar}
         title="Quiet hours"
-        description={isSaving ? 'Saving…' : 'No notifications'}
+        description={isSaving ? 'Saving…' : 'Pause notifications'}
         isOn={quietHours.isEnabled}
         onChange={(isEnabled) => changeQuietHours({ isEnabled })}
       />
