@@ -2,7 +2,6 @@ import { LIMITS } from '@awake-now/protocol';
 
 import type { FrameOptions } from '../../preview/frame/frame-api';
 import type { Driver } from '../driver';
-import type { FriendState } from '../seed-account';
 import { FRIENDS_NOT_AWAKE } from './friends';
 
 const NOTE = 'The countdown stopped when I came back from a call. ';
@@ -102,7 +101,7 @@ export async function captureAccountDeletion(driver: Driver): Promise<void> {
 
 async function openSettings(
   driver: Driver,
-  friends: Record<string, FriendState> = FRIENDS_NOT_AWAKE,
+  friends = FRIENDS_NOT_AWAKE,
   options?: Partial<FrameOptions>,
 ): Promise<void> {
   const { user } = await driver.installSignedInApp(friends, options);
