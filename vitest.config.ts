@@ -10,6 +10,9 @@ const LONG_TESTS = [
   'test/server/model/model.test.ts',
 ];
 
+/** These fake the timers, so they must not share a worker with libraries that keep their own. */
+const APP_TESTS = 'apps/mobile/**/*.test.ts';
+
 /** Long enough for pg-boss to reassign a job, and for fast-check to shrink a failing sequence. */
 const TIMEOUT_MS = 180_000;
 
@@ -32,8 +35,9 @@ export default defineConfig({
       { extends: true, test: { name: 'long', include: LONG_TESTS } },
       {
         extends: true,
-        test: { name: 'short', include: ['**/*.test.ts'], exclude: LONG_TESTS },
+        test: { name: 'short', include: ['**/*.test.ts'], exclude: [...LONG_TESTS, APP_TESTS] },
       },
+      { extends: true, test: { name: 'mobile', include: [APP_TESTS] } },
     ],
   },
 });
