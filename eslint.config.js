@@ -25,7 +25,7 @@ export default defineConfig(
   eslint.configs.recommended,
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       curly: 'error',
       'no-nested-ternary': 'error',
